@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { PGlite } from '@electric-sql/pglite';
+import pg from 'pg';
+
+import type { Connection } from '@/server/db/database';
+import { connectEmbedded } from '@/server/db/embedded';
+import { openPostgres } from '@/server/db/postgres';
+
+// Under node_modules, so that a new PGlite never meets an old blank.
+export const BLANK_DATABASE = join(
+  import.meta.dirname,
+  '../../../node_modules/.cache/blank-database.tar',
+);
+
+/** Set to run the server's tests on PostgreSQL instead of the embedded database. */
+export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+
+/** Makes an empty database on the PostgreSQL server at `serverUrl`. */
+export async function createPostgresDatabase(serverUrl: string) {
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  const url = new URL(serverUrl);
+  url.pathname = name;
+  async function administer(statement: string) {
+    const client = new pg.Client(serverUrl);
+    await client.connect();
+    await client.query(statement).finally(() => client.end());
+  }
+  await administer(`create database ${name}`);
+  return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
+}
+
+export async function openTestDatabase(): Promise<Connection> {
+  if (!POSTGRES_URL) {
+    return connectEmbedded(
+      await PGlite.create({ loadDataDir: new Blob([await readFile(BLANK_DATABASE)]) }),
+    );
+  }
+  const { url, drop } = await createPostgresDatabase(POSTGRES_URL);
+  const connection = await openPostgres(url);
+  return { ...connection, close: () => connection.close().then(drop) };
+}

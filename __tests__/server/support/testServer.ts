@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { WebSocket } from 'ws';
+
+import type { StaffRole } from '@/core/accounts/roles';
+import { createApiCall } from '@/core/api/client';
+import type { SocketMessage } from '@/core/api/events';
+import { keepSocketOpen } from '@/core/api/liveSocket';
+import { DAY_MS, isoAfter, type Moment } from '@/core/time/zones';
+import type { Letter } from '@/server/adapters/courier';
+import { diskMedia } from '@/server/adapters/diskMedia';
+import type { Settings } from '@/server/context';
+import type { Connection } from '@/server/db/database';
+import { entitlements } from '@/server/db/schema/accounts';
+import { features } from '@/server/features';
+import { openSession } from '@/server/features/accounts/sessions';
+import { ensureUser, readUser } from '@/server/features/accounts/users';
+import { startServer, type StartOptions } from '@/server/startServer';
+
+import { openTestDatabase } from './databases';
+
+type TestServerOptions = StartOptions & { settings?: Partial<Settings>; connection?: Connection };
+type Person = { role?: StaffRole; member?: boolean; username?: string; timeZone?: string };
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type TestUser = Awaited<ReturnType<TestServer['signIn']>>;
+
+/** The real server on loopback with a database of its own, a movable clock and jobs run on request. */
+export async function startTestServer({
+  settings,
+  connection,
+  ...options
+}: TestServerOptions = {}) {
+  const dataDir = await mkdtemp(join(tmpdir(), 'wine-tour-guide-'));
+  const letters: (Letter & { contact: string })[] = [];
+  const closers: (() => void)[] = [];
+  let frozenAt: string | undefined;
+
+  const { ctx, app, stop } = await startServer(
+    {
+      connection: connection ?? (await openTestDatabase()),
+      settings: {
+        mode: 'demo',
+        dataDir,
+        secret: 'test-secret',
+        publicUrl: 'http://localhost',
+        env: {},
+        ...settings,
+      },
+      media: diskMedia(join(dataDir, 'media')),
+      courier: { send: async (contact, letter) => void letters.push({ contact, ...letter }) },
+      jobs: { start: async () => {}, nudge() {}, stop: async () => {} },
+      now: () => frozenAt ?? new Date().toISOString(),
+    },
+    options,
+  );
+  const baseUrl = await app.listen({ host: '127.0.0.1', port: 0 });
+  ctx.settings.publicUrl = baseUrl;
+
+  /** Resolves once connected, with the list that events are added to. */
+  function listen(token: string) {
+    const events: SocketMessage[] = [];
+    return new Promise<SocketMessage[]>((resolve) => {
+      const onMessage = (message: SocketMessage) =>
+        message.type === 'ready' ? resolve(events) : events.push(message);
+      closers.push(
+        keepSocketOpen({ baseUrl, token, open: (url) => new WebSocket(url), onMessage }),
+      );
+    });
+  }
+
+  return {
+    ctx,
+    app,
+    baseUrl,
+    /** Mail and SMS that left the server. */
+    letters,
+    /** Calls with no token. */
+    call: createApiCall({ baseUrl, readToken: () => null }),
+    /** Sessions last a year, so move the clock far before signing in. */
+    setTime: (moment: Moment) => void (frozenAt = new Date(moment).toISOString()),
+    async runJobs() {
+      for (const job of features.flatMap(({ jobs = [] }) => jobs)) await job.run(ctx);
+    },
+    async signIn({ member, ...profile }: Person = {}) {
+      const id = await ensureUser(ctx, `${randomUUID()}@example.com`, {
+        ageConfirmed: true,
+        ...profile,
+      });
+      if (member) {
+        const expiresAt = isoAfter(ctx.now(), 365 * DAY_MS);
+        await ctx.db
+          .insert(entitlements)
+          .values({ userId: id, productId: 'test', source: 'administrator', expiresAt });
+      }
+      const token = await openSession(ctx, id);
+      const call = createApiCall({ baseUrl, readToken: () => token });
+      return { ...(await readUser(ctx, id)), token, call, listen: () => listen(token) };
+    },
+    async stop() {
+      closers.forEach((close) => close());
+      await stop();
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}

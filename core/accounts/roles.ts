@@ -1,0 +1,3 @@
+export const STAFF_ROLES = ['agent', 'operator', 'editor', 'administrator'] as const;
+
+export type StaffRole = (typeof STAFF_ROLES)[number];

@@ -1,0 +1,27 @@
+export const TOUR_MODES = ['drive', 'bike'] as const;
+export const TOUR_STATUSES = ['draft', 'active', 'completed', 'abandoned'] as const;
+
+export type TourMode = (typeof TOUR_MODES)[number];
+export type TourStatus = (typeof TOUR_STATUSES)[number];
+
+export const MIN_STOPS = 2;
+export const MAX_STOPS = 12;
+export const BIKE_LOOP_LIMIT_M = 60_000;
+export const FREE_STARTS_PER_MONTH = 3;
+export const COMPLETED_SHARE_OF_LEGS = 0.8;
+export const DEFAULT_TRIGGER_RADIUS_M: Record<TourMode, number> = { drive: 400, bike: 150 };
+
+/** The `fromId` of the approach leg, which begins at the traveller and not at a stop. */
+export const ORIGIN_ID = 'origin';
+
+export function exceedsBikeLoopLimit(tour: {
+  mode: TourMode;
+  loop: boolean;
+  totalDistanceM: number;
+}): boolean {
+  return tour.mode === 'bike' && tour.loop && tour.totalDistanceM > BIKE_LOOP_LIMIT_M;
+}
+
+export function statusOnEnding(legsDone: number, legCount: number): 'completed' | 'abandoned' {
+  return legsDone / legCount >= COMPLETED_SHARE_OF_LEGS ? 'completed' : 'abandoned';
+}

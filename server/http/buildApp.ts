@@ -1,0 +1,73 @@
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+
+import { version } from '@/package.json';
+import type { Context } from '@/server/context';
+import type { Feature } from '@/server/feature';
+import { answerError } from '@/server/http/errors';
+import { checkShape, MAX_BODY_BYTES } from '@/server/http/inputLimits';
+import { mountRoute } from '@/server/http/mountRoute';
+import { limitRates } from '@/server/http/rateLimits';
+import { serveWebClients } from '@/server/http/webClients';
+
+const MAX_SOCKET_MESSAGE_BYTES = 1024;
+
+export async function buildApp(ctx: Context, features: Feature[]): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: ctx.log,
+    // Addresses hold signatures and search words.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+    routerOptions: { maxParamLength: 200 },
+    frameworkErrors: answerError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  app.decorateRequest('user', undefined);
+  app.addHook('preValidation', async ({ params, query, body }) => {
+    for (const part of [params, query, body]) checkShape(part);
+  });
+
+  const isSecure = ctx.settings.publicUrl.startsWith('https:');
+  await app.register(helmet, {
+    strictTransportSecurity: isSecure,
+    contentSecurityPolicy: {
+      directives: {
+        'img-src': ["'self'", 'data:', 'blob:'],
+        'media-src': ["'self'", 'data:', 'blob:'],
+        'connect-src': ["'self'", 'data:', 'blob:'],
+        'worker-src': ["'self'", 'blob:'],
+        'upgrade-insecure-requests': isSecure ? [] : null,
+      },
+    },
+  });
+  await limitRates(app, ctx);
+  await app.register(multipart);
+  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Wine Tour Guide API', version },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  for (const feature of features) {
+    for (const route of feature.routes) mountRoute(app, ctx, route);
+    if (feature.plugin) await app.register(feature.plugin(ctx));
+  }
+  await serveWebClients(app);
+  await app.ready();
+  return app;
+}
