@@ -1,0 +1,3 @@
+export function BookTastingButton(_: { wineryId: string }) {
+  return null;
+}

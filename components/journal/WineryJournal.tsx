@@ -1,0 +1,3 @@
+export function WineryJournal(_: { wineryId: string }) {
+  return null;
+}

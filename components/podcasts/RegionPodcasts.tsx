@@ -1,0 +1,3 @@
+export function RegionPodcasts(_: { regionId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export const POST_TYPES = ['checkIn', 'badge', 'journal'] as const;
+
+export type PostType = (typeof POST_TYPES)[number];
