@@ -1,0 +1,138 @@
+import { z } from 'zod';
+
+import { endpoint } from '@/core/api/endpoint';
+import { byUuid, catalogueId, done, instant, listOf, pageQuery } from '@/core/api/fields';
+import { MAX_PHOTO_BYTES, MAX_RATING } from '@/core/journal/rules';
+
+export const MAX_QUERY_LENGTH = 100;
+
+const atMost = (length: number) =>
+  z.string().trim().max(length, `Use at most ${length} characters`);
+
+const A_YEAR = 'Enter a year, like 2021';
+const STARS = `Choose 1 to ${MAX_RATING} stars`;
+const photoKey = z.string().regex(/^[\w-]{1,60}\.jpg$/, 'Use the photoKey of an upload');
+
+/** What the traveller writes. */
+export const entryFields = z.object({
+  wineName: atMost(120).min(1, 'Enter the name of the wine'),
+  vintage: z.int(A_YEAR).min(1700, A_YEAR).max(2100, A_YEAR).nullable().default(null),
+  varietal: atMost(80).nullable().default(null),
+  note: atMost(4000).default(''),
+  rating: z.int(STARS).min(1, STARS).max(MAX_RATING, STARS),
+  wineryId: catalogueId.nullable().default(null),
+  /** Left out, the user's `shareJournalByDefault` decides. */
+  shared: z.boolean().optional(),
+});
+
+const entryBody = entryFields.extend({
+  photoKey: photoKey.nullable().default(null),
+  /** The original times of a write that waited offline. */
+  createdAt: instant.optional(),
+  updatedAt: instant.optional(),
+});
+
+export const wineryLabel = z.object({
+  id: z.string(),
+  name: z.string(),
+  regionId: z.string(),
+  regionName: z.string(),
+});
+
+export const journalEntry = z.object({
+  id: z.uuid(),
+  userId: z.uuid(),
+  wineryId: z.string().nullable(),
+  winery: wineryLabel.nullable(),
+  wineName: z.string(),
+  vintage: z.number().nullable(),
+  varietal: z.string().nullable(),
+  note: z.string(),
+  rating: z.number(),
+  photoKey: z.string().nullable(),
+  shared: z.boolean(),
+  createdAt: instant,
+  updatedAt: instant,
+});
+
+export type EntryBody = z.output<typeof entryBody>;
+export type WineryLabel = z.infer<typeof wineryLabel>;
+export type JournalEntry = z.infer<typeof journalEntry>;
+
+export const listEntries = endpoint({
+  method: 'GET',
+  path: '/journal',
+  summary: 'Your entries, newest first. `q` searches wine name, varietal, note and winery name',
+  access: 'user',
+  query: pageQuery.extend({
+    q: z.string().max(MAX_QUERY_LENGTH).optional(),
+    /** This many stars or more. */
+    rating: z.coerce.number<number>().int().min(1).max(MAX_RATING).optional(),
+    regionId: catalogueId.optional(),
+    wineryId: catalogueId.optional(),
+  }),
+  answer: listOf(journalEntry),
+});
+
+export const listJournalWineries = endpoint({
+  method: 'GET',
+  path: '/journal/wineries',
+  summary: 'The wineries that your entries are pinned to',
+  access: 'user',
+  answer: listOf(wineryLabel),
+});
+
+export const getEntry = endpoint({
+  method: 'GET',
+  path: '/journal/:id',
+  summary: 'One of your entries',
+  access: 'user',
+  params: byUuid,
+  answer: journalEntry,
+});
+
+export const addEntry = endpoint({
+  method: 'POST',
+  path: '/journal',
+  summary: 'Add an entry. Repeating an id returns the first result',
+  access: 'user',
+  body: entryBody.extend({ id: z.uuid() }),
+  answer: journalEntry,
+});
+
+export const saveEntry = endpoint({
+  method: 'PUT',
+  path: '/journal/:id',
+  summary: 'Create or replace an entry. Saving a deleted entry brings it back',
+  access: 'user',
+  params: byUuid,
+  body: entryBody,
+  answer: journalEntry,
+});
+
+export const deleteEntry = endpoint({
+  method: 'DELETE',
+  path: '/journal/:id',
+  summary: 'Delete an entry. Repeatable',
+  access: 'user',
+  params: byUuid,
+  answer: done,
+});
+
+export const uploadPhoto = endpoint({
+  method: 'POST',
+  path: '/media',
+  summary: 'Store a JPEG, PNG or WebP photo without its location data',
+  access: 'user',
+  uploadMaxBytes: MAX_PHOTO_BYTES,
+  answer: z.object({ photoKey: z.string() }),
+});
+
+export const getPhoto = endpoint({
+  method: 'GET',
+  path: '/media/:photoKey',
+  summary: 'A photo of yours, or of an entry that a friend shares',
+  access: 'user',
+  params: z.object({ photoKey }),
+  answer: 'file',
+});

@@ -1,0 +1,65 @@
+import { and, eq, gte, or, sql } from 'drizzle-orm';
+
+import type { WineryLabel } from '@/core/api/journal';
+import { searchWords, type JournalFilter } from '@/core/journal/rules';
+import { foldText } from '@/core/text/fold';
+import type { Context } from '@/server/context';
+import { newestFirst } from '@/server/db/paging';
+import { journalEntries } from '@/server/db/schema/journal';
+import { perCatalogue, readCatalogue } from '@/server/features/catalogue/snapshot';
+import { liveEntriesOf } from '@/server/features/journal/entries';
+import { wineryLabel, withWinery } from '@/server/features/journal/wineryLabel';
+
+const foldedWineries = perCatalogue(({ wineries }) =>
+  [...wineries.values()].map(({ id, regionId, name }) => ({ id, regionId, name: foldText(name) })),
+);
+
+export async function searchEntries(
+  ctx: Context,
+  userId: string,
+  { q, rating, regionId, wineryId, cursor }: JournalFilter & { cursor?: string },
+) {
+  const catalogue = await readCatalogue(ctx);
+  const wineries = foldedWineries(catalogue);
+  const paging = newestFirst(journalEntries.createdAt, journalEntries.id, cursor);
+  const rows = await ctx.db
+    .select()
+    .from(journalEntries)
+    .where(
+      and(
+        liveEntriesOf(userId),
+        paging.where,
+        rating ? gte(journalEntries.rating, rating) : undefined,
+        wineryId ? eq(journalEntries.wineryId, wineryId) : undefined,
+        regionId ? pinnedTo(wineries.filter((winery) => winery.regionId === regionId)) : undefined,
+        ...searchWords(q).map((word) =>
+          or(
+            // Unlike LIKE, strpos knows no wildcards.
+            sql`strpos(${journalEntries.searchText}, ${word}) > 0`,
+            pinnedTo(wineries.filter(({ name }) => name.includes(word))),
+          ),
+        ),
+      ),
+    )
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+  return paging.page(
+    rows.map((row) => withWinery(catalogue, row)),
+    (row) => row.createdAt,
+  );
+}
+
+export async function wineriesInJournal(ctx: Context, userId: string): Promise<WineryLabel[]> {
+  const catalogue = await readCatalogue(ctx);
+  const rows = await ctx.db
+    .selectDistinct({ wineryId: journalEntries.wineryId })
+    .from(journalEntries)
+    .where(liveEntriesOf(userId));
+  return rows
+    .flatMap(({ wineryId }) => (wineryId ? [wineryLabel(catalogue, wineryId)] : []))
+    .sort((a, b) => a.name.localeCompare(b.name));
+}
+
+function pinnedTo(wineries: { id: string }[]) {
+  return sql`${journalEntries.wineryId} = any(${sql.param(wineries.map(({ id }) => id))})`;
+}
