@@ -9,6 +9,7 @@ import { monthAround } from '@/core/time/zones';
 import type { Context } from '@/server/context';
 import { onlyRow, sqlStateOf, UNIQUE_VIOLATION, type Db } from '@/server/db/database';
 import { entitlements, users } from '@/server/db/schema/accounts';
+import { lockStandings, recountUser } from '@/server/features/leaderboards/standings';
 
 type UserRow = typeof users.$inferSelect;
 
@@ -69,9 +70,11 @@ export async function updateProfile(
   const values = { ...changes, ...(timeZone && zoneChange(user, timeZone, ctx.now())) };
   if (Object.keys(values).length === 0) return user;
   await ctx.db
-    .update(users)
-    .set(values)
-    .where(eq(users.id, user.id))
+    .transaction(async (tx) => {
+      await lockStandings(tx, user.id);
+      await tx.update(users).set(values).where(eq(users.id, user.id));
+      if (changes.leaderboardVisible !== undefined) await recountUser(tx, user.id);
+    })
     .catch((error: unknown) => {
       if (sqlStateOf(error) !== UNIQUE_VIOLATION) throw error;
       throw new Refusal(409, 'usernameTaken', 'That username is taken');

@@ -1,0 +1,62 @@
+import { and, eq, getTableColumns, isNotNull, not, or } from 'drizzle-orm';
+
+import type { EarnedBadge } from '@/core/api/badges';
+import { listedByRegion, measureBadges } from '@/core/badges/progress';
+import type { Db } from '@/server/db/database';
+import { badges, userBadges } from '@/server/db/schema/badges';
+import { isListed, perCatalogue, type Catalogue } from '@/server/features/catalogue/snapshot';
+import type { Visit } from '@/server/features/checkIns/visits';
+
+export const BADGE_ORDER = [badges.threshold, badges.id];
+
+const withEarnedAt = { ...getTableColumns(badges), earnedAt: userBadges.earnedAt };
+
+const listedWineries = perCatalogue((catalogue) =>
+  listedByRegion([...catalogue.wineries.values()].filter((winery) => isListed(catalogue, winery))),
+);
+
+/**
+ * Awards whatever these visits have reached, dated by the visit that reached it. `all` holds every
+ * badge that the user has or can earn, and `fresh` those that this call awarded.
+ */
+export async function awardBadges(
+  db: Db,
+  catalogue: Catalogue,
+  userId: string,
+  visits: Visit[],
+  checkInId: string | null = null,
+) {
+  const rows = await db
+    .select(withEarnedAt)
+    .from(badges)
+    .leftJoin(userBadges, and(eq(userBadges.badgeId, badges.id), eq(userBadges.userId, userId)))
+    .where(or(not(badges.retired), isNotNull(userBadges.earnedAt)))
+    .orderBy(...BADGE_ORDER);
+  const measure = measureBadges(
+    visits.map(({ wineryId, at, place }) => ({ ...place, wineryId, at })),
+    listedWineries(catalogue),
+  );
+
+  const fresh: EarnedBadge[] = [];
+  const all = rows.map((badge) => {
+    const earnedAt = badge.earnedAt ?? measure(badge).reachedAt;
+    if (earnedAt && !badge.earnedAt) fresh.push({ ...badge, earnedAt });
+    return { ...badge, earnedAt };
+  });
+  if (fresh.length > 0) {
+    await db
+      .insert(userBadges)
+      .values(fresh.map(({ id, earnedAt }) => ({ userId, badgeId: id, earnedAt, checkInId })))
+      .onConflictDoNothing();
+  }
+  return { all, fresh };
+}
+
+export function badgesAnnouncedBy(db: Db, checkInId: string): Promise<EarnedBadge[]> {
+  return db
+    .select(withEarnedAt)
+    .from(userBadges)
+    .innerJoin(badges, eq(badges.id, userBadges.badgeId))
+    .where(eq(userBadges.checkInId, checkInId))
+    .orderBy(...BADGE_ORDER);
+}

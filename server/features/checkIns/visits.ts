@@ -1,0 +1,38 @@
+import { desc, eq } from 'drizzle-orm';
+
+import type { Place } from '@/core/api/atlas';
+import { found } from '@/core/refusal';
+import type { Db } from '@/server/db/database';
+import { checkIns, type CheckInRow } from '@/server/db/schema/checkIns';
+import type { Catalogue } from '@/server/features/catalogue/snapshot';
+
+export type Visit = CheckInRow & { place: Place };
+
+/** A winery that can be visited. Archived ones count: a check-in may have been waiting offline. */
+export function findCellarDoor(catalogue: Catalogue, wineryId: string) {
+  const winery = catalogue.wineries.get(wineryId);
+  const region = winery && catalogue.regions.get(winery.regionId);
+  const isKnown = winery && region && winery.status !== 'draft' && region.status !== 'draft';
+  return found(isKnown ? { ...winery, timeZone: region.timeZone } : undefined, 'Winery');
+}
+
+/** Undefined only in the moment before this process hears of a new winery. */
+export function placeOf(catalogue: Catalogue, wineryId: string): Place | undefined {
+  const winery = catalogue.wineries.get(wineryId);
+  const region = winery && catalogue.regions.get(winery.regionId);
+  if (!winery || !region) return undefined;
+  const { id, name, lat, lng, regionId } = winery;
+  return { id, name, lat, lng, regionId, regionName: region.name, country: region.country };
+}
+
+export function withPlaces(catalogue: Catalogue, rows: CheckInRow[]): Visit[] {
+  return rows.flatMap((row) => {
+    const place = placeOf(catalogue, row.wineryId);
+    return place ? [{ ...row, place }] : [];
+  });
+}
+
+/** Newest first. */
+export function readCheckIns(db: Db, userId: string): Promise<CheckInRow[]> {
+  return db.select().from(checkIns).where(eq(checkIns.userId, userId)).orderBy(desc(checkIns.at));
+}
