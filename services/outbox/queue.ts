@@ -53,7 +53,7 @@ export async function openQueue({ storage, accountId, kindNamed, onChange }: Que
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix)).sort();
   const stored = await Promise.all(keys.map((key) => storage.getItem(key)));
   let writes = stored.flatMap(readWrite);
-  let lastPosition = Number(keys.at(-1)?.slice(prefix.length) ?? 0);
+  let lastPosition = parseInt(keys.at(-1)?.slice(prefix.length) ?? '0', 10);
   let saving: Promise<unknown> = Promise.resolve();
   let isOpen = true;
   const busyLanes = new Map<string, Promise<void>>();
@@ -120,7 +120,9 @@ export async function openQueue({ storage, accountId, kindNamed, onChange }: Que
 
   /** Resolves once the write is stored. `outcome` then tells how its first try went. */
   async function add<Payload, Result>(kind: WriteKind<Payload, Result>, payload: Payload) {
-    const key = prefix + String(++lastPosition).padStart(POSITION_DIGITS, '0');
+    const position = String(++lastPosition).padStart(POSITION_DIGITS, '0');
+    // The suffix keeps two browser tabs from writing over each other.
+    const key = `${prefix}${position}-${Math.random().toString(36).slice(2)}`;
     const write = { key, kind: kind.name, lane: kind.lane, payload };
     // Saves take turns, so that a quick one cannot overtake a slow one.
     const saved = saving.then(() => storage.setItem(key, JSON.stringify(write)));
