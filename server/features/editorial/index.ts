@@ -1,3 +1,4 @@
 import type { Feature } from '@/server/feature';
+import { loadContent } from '@/server/features/editorial/loadContent';
 
-export const editorial: Feature = { routes: [] };
+export const editorial: Feature = { routes: [], loadContent };

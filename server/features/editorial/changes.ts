@@ -1,0 +1,95 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import type { FieldChange, RecordKind } from '@/core/api/editorialStaff';
+import { polygonsOf, type Outline } from '@/core/maps/box';
+import { foldText } from '@/core/text/fold';
+import type { ClipRow, EpisodeRow, RegionRow, WineryRow } from '@/server/db/schema/catalogue';
+import type { Catalogue } from '@/server/features/catalogue/snapshot';
+
+export type Rows = {
+  regions: RegionRow;
+  wineries: WineryRow;
+  clips: ClipRow;
+  episodes: EpisodeRow;
+};
+export type AnyRow = Rows[RecordKind];
+
+/** A record as it is to be stored, with how it differs from the stored one. */
+export type Change<Kind extends RecordKind = RecordKind> = {
+  kind: Kind;
+  record: Rows[Kind];
+  outcome: 'new' | 'changed' | 'unchanged';
+  fields: FieldChange[];
+};
+
+/** The database gives the real revision. */
+export const UNSAVED = { revision: 0 };
+
+const MAX_SLUG_LENGTH = 100;
+const MAX_SHOWN_LENGTH = 300;
+const UNREPORTED = new Set(['revision', 'audioBytes', 'audioMd5']);
+
+export function recordsOf<Kind extends RecordKind>(catalogue: Catalogue, kind: Kind) {
+  const tables: { [K in RecordKind]: ReadonlyMap<string, Rows[K]> } = catalogue;
+  return tables[kind];
+}
+
+export const titleOf = (record: AnyRow) => ('name' in record ? record.name : record.title);
+
+export function changeTo<Kind extends RecordKind>(
+  catalogue: Catalogue,
+  kind: Kind,
+  record: Rows[Kind],
+): Change<Kind> {
+  const stored: Record<string, unknown> | undefined = recordsOf(catalogue, kind).get(record.id);
+  if (!stored) return { kind, record, outcome: 'new', fields: [] };
+  const fields = Object.entries(record)
+    .filter(([field, value]) => !UNREPORTED.has(field) && !isDeepStrictEqual(stored[field], value))
+    .map(([field, value]) => ({
+      field,
+      from: shown(catalogue, field, stored[field]),
+      to: shown(catalogue, field, value),
+    }));
+  return { kind, record, outcome: fields.length > 0 ? 'changed' : 'unchanged', fields };
+}
+
+function shown(catalogue: Catalogue, field: string, value: unknown): string {
+  const text = String(value ?? '');
+  if (field === 'bounds') return `${polygonsOf(value as Outline).flat(2).length} points`;
+  if (field === 'regionId') return catalogue.regions.get(text)?.name ?? text;
+  if (field === 'wineryId') return catalogue.wineries.get(text)?.name ?? text;
+  return text.length > MAX_SHOWN_LENGTH
+    ? `${[...text].slice(0, MAX_SHOWN_LENGTH).join('')}…`
+    : text;
+}
+
+/** The catalogue as it would be, so that one step of a dry run can build on the last. */
+export function asIfSaved(catalogue: Catalogue, kind: RecordKind, changes: Change[]): Catalogue {
+  const records = new Map<string, AnyRow>(catalogue[kind]);
+  for (const { record } of changes) records.set(record.id, record);
+  return { ...catalogue, [kind]: records };
+}
+
+/** A readable id, such as `nz-hawkes-bay`. */
+export function slugOf(...parts: string[]): string {
+  return foldText(parts.join(' '))
+    .replace(/['’]/g, '')
+    .replace(/[^a-z0-9]+/g, '-')
+    .slice(0, MAX_SLUG_LENGTH)
+    .replace(/^-|-$/g, '');
+}
+
+/** Hands out ids that nothing has yet: namesakes get `-2`, `-3` and so on. */
+export function idMaker(taken: Iterable<string>): (...parts: string[]) => string {
+  const used = new Set(taken);
+  const lastNumber = new Map<string, number>();
+  return (...parts) => {
+    const slug = slugOf(...parts) || 'untitled';
+    let number = lastNumber.get(slug) ?? 1;
+    let id = slug;
+    while (used.has(id)) id = `${slug}-${++number}`;
+    lastNumber.set(slug, number);
+    used.add(id);
+    return id;
+  };
+}
