@@ -1,6 +1,8 @@
 import type { Badge } from '@/core/api/badges';
 
-export type BadgeVisit = { wineryId: string; regionId: string; country: string; at: string };
+type Place = { id: string; regionId: string; country: string };
+
+export type BadgeVisit = { place: Place; at: string };
 
 /** The ids of the wineries that a region lists now. */
 export type ListedWineries = ReadonlyMap<string, ReadonlySet<string>>;
@@ -20,20 +22,21 @@ export function measureBadges(
   listed: ListedWineries,
 ): (rule: Rule) => BadgeProgress {
   const inOrder = [...visits].sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
-  const newWineries = firstOfEach(inOrder, 'wineryId');
+  const newWineries = firstOfEach(inOrder, 'id');
   const newRegions = firstOfEach(newWineries, 'regionId');
   const newCountries = firstOfEach(newRegions, 'country');
-  const inRegion = (regionId: string) => newWineries.filter((visit) => visit.regionId === regionId);
+  const inRegion = (regionId: string) =>
+    newWineries.filter(({ place }) => place.regionId === regionId);
 
   const completionOf = (regionId: string) => {
     const wineryIds = listed.get(regionId);
-    const steps = inRegion(regionId).filter(({ wineryId }) => wineryIds?.has(wineryId));
+    const steps = inRegion(regionId).filter(({ place }) => wineryIds?.has(place.id));
     // An empty region keeps a goal that nothing can reach.
     return progress(steps, wineryIds?.size || 1);
   };
 
   const completedRegions = (threshold: number): BadgeProgress => {
-    const regions = newRegions.map(({ regionId }) => completionOf(regionId));
+    const regions = newRegions.map(({ place }) => completionOf(place.regionId));
     const completions = regions
       .flatMap(({ reachedAt }) => (reachedAt ? [{ at: reachedAt }] : []))
       .sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
@@ -72,7 +75,7 @@ function progress(steps: readonly { at: string }[], goal: number): BadgeProgress
   return { count: Math.min(steps.length, goal), goal, reachedAt: steps[goal - 1]?.at ?? null };
 }
 
-function firstOfEach(visits: readonly BadgeVisit[], field: keyof BadgeVisit): BadgeVisit[] {
+function firstOfEach(visits: readonly BadgeVisit[], field: keyof Place): BadgeVisit[] {
   const seen = new Set<string>();
-  return visits.filter((visit) => !seen.has(visit[field]) && seen.add(visit[field]));
+  return visits.filter(({ place }) => !seen.has(place[field]) && seen.add(place[field]));
 }

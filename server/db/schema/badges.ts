@@ -1,4 +1,4 @@
-import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { BADGE_RULES, BADGE_TIERS } from '@/core/badges/terms';
 import { instant } from '@/server/db/columns';
@@ -19,6 +19,8 @@ export const badges = pgTable('badges', {
 export const userBadges = pgTable(
   'user_badges',
   {
+    /** What a feed item of type `badge` refers to. */
+    id: uuid().primaryKey().defaultRandom(),
     userId: ownerId(),
     badgeId: text()
       .notNull()
@@ -27,5 +29,5 @@ export const userBadges = pgTable(
     /** The check-in whose answer announced it. Null for a badge that applied to past visits. */
     checkInId: uuid().references(() => checkIns.id, { onDelete: 'set null' }),
   },
-  (table) => [primaryKey({ columns: [table.userId, table.badgeId] }), index().on(table.checkInId)],
+  (table) => [unique().on(table.userId, table.badgeId), index().on(table.checkInId)],
 );

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { and, eq, getTableColumns, isNotNull, not, or } from 'drizzle-orm';
 
 import type { EarnedBadge } from '@/core/api/badges';
@@ -9,7 +11,13 @@ import type { Visit } from '@/server/features/checkIns/visits';
 
 export const BADGE_ORDER = [badges.threshold, badges.id];
 
-const withEarnedAt = { ...getTableColumns(badges), earnedAt: userBadges.earnedAt };
+export type Award = EarnedBadge & { awardId: string };
+
+const withAward = {
+  ...getTableColumns(badges),
+  awardId: userBadges.id,
+  earnedAt: userBadges.earnedAt,
+};
 
 const listedWineries = perCatalogue((catalogue) =>
   listedByRegion([...catalogue.wineries.values()].filter((winery) => isListed(catalogue, winery))),
@@ -27,34 +35,41 @@ export async function awardBadges(
   checkInId: string | null = null,
 ) {
   const rows = await db
-    .select(withEarnedAt)
+    .select(withAward)
     .from(badges)
     .leftJoin(userBadges, and(eq(userBadges.badgeId, badges.id), eq(userBadges.userId, userId)))
     .where(or(not(badges.retired), isNotNull(userBadges.earnedAt)))
     .orderBy(...BADGE_ORDER);
-  const measure = measureBadges(
-    visits.map(({ wineryId, at, place }) => ({ ...place, wineryId, at })),
-    listedWineries(catalogue),
-  );
+  const measure = measureBadges(visits, listedWineries(catalogue));
 
-  const fresh: EarnedBadge[] = [];
-  const all = rows.map((badge) => {
-    const earnedAt = badge.earnedAt ?? measure(badge).reachedAt;
-    if (earnedAt && !badge.earnedAt) fresh.push({ ...badge, earnedAt });
-    return { ...badge, earnedAt };
-  });
-  if (fresh.length > 0) {
-    await db
-      .insert(userBadges)
-      .values(fresh.map(({ id, earnedAt }) => ({ userId, badgeId: id, earnedAt, checkInId })))
-      .onConflictDoNothing();
-  }
-  return { all, fresh };
+  const all = rows.map((badge) => ({
+    ...badge,
+    earnedAt: badge.earnedAt ?? measure(badge).reachedAt,
+  }));
+  const fresh = all.flatMap(({ earnedAt, ...badge }) =>
+    earnedAt && !badge.awardId ? [{ ...badge, earnedAt, awardId: randomUUID() }] : [],
+  );
+  if (fresh.length === 0) return { all, fresh };
+
+  const inserted = await db
+    .insert(userBadges)
+    .values(
+      fresh.map(({ awardId, id, earnedAt }) => ({
+        id: awardId,
+        userId,
+        badgeId: id,
+        earnedAt,
+        checkInId,
+      })),
+    )
+    .onConflictDoNothing()
+    .returning({ id: userBadges.id });
+  return { all, fresh: fresh.filter(({ awardId }) => inserted.some(({ id }) => id === awardId)) };
 }
 
-export function badgesAnnouncedBy(db: Db, checkInId: string): Promise<EarnedBadge[]> {
+export function badgesAnnouncedBy(db: Db, checkInId: string): Promise<Award[]> {
   return db
-    .select(withEarnedAt)
+    .select(withAward)
     .from(userBadges)
     .innerJoin(badges, eq(badges.id, userBadges.badgeId))
     .where(eq(userBadges.checkInId, checkInId))

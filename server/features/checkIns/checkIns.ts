@@ -6,7 +6,7 @@ import { found, Refusal } from '@/core/refusal';
 import type { Context } from '@/server/context';
 import type { Db } from '@/server/db/database';
 import { checkIns, type CheckInRow } from '@/server/db/schema/checkIns';
-import { awardBadges, badgesAnnouncedBy } from '@/server/features/badges/awards';
+import { awardBadges, badgesAnnouncedBy, type Award } from '@/server/features/badges/awards';
 import { readCatalogue } from '@/server/features/catalogue/snapshot';
 import { findCellarDoor, readCheckIns, withPlaces } from '@/server/features/checkIns/visits';
 import { postToFeed, removeFromFeed } from '@/server/features/feed/posts';
@@ -91,16 +91,16 @@ function ownCheckIn(userId: string, id: string) {
   return and(eq(checkIns.id, id), eq(checkIns.userId, userId));
 }
 
-async function share(tx: Db, checkIn: CheckInRow, badges: CheckInResult['badges']) {
+async function share(tx: Db, checkIn: CheckInRow, badges: Award[]) {
   const actorId = checkIn.userId;
   await postToFeed(tx, { actorId, type: 'checkIn', refId: checkIn.id, createdAt: checkIn.at });
-  for (const { id, earnedAt } of badges) {
-    await postToFeed(tx, { actorId, type: 'badge', refId: id, createdAt: earnedAt });
+  for (const { awardId, earnedAt } of badges) {
+    await postToFeed(tx, { actorId, type: 'badge', refId: awardId, createdAt: earnedAt });
   }
 }
 
 /** A badge's post would give away the visit that earned it, so the two go together. */
-async function withdraw(tx: Db, checkIn: CheckInRow, badges: CheckInResult['badges']) {
-  await removeFromFeed(tx, 'checkIn', checkIn.id, checkIn.userId);
-  for (const { id } of badges) await removeFromFeed(tx, 'badge', id, checkIn.userId);
+async function withdraw(tx: Db, checkIn: CheckInRow, badges: Award[]) {
+  await removeFromFeed(tx, 'checkIn', checkIn.id);
+  for (const { awardId } of badges) await removeFromFeed(tx, 'badge', awardId);
 }
