@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { badgeSchema } from '@/core/api/badges';
 import { endpoint } from '@/core/api/endpoint';
 import { byUuid, calendarDate, instant, listOf, pageQuery } from '@/core/api/fields';
 import { profile } from '@/core/api/friends';
@@ -11,7 +12,7 @@ const post = cheersState.extend({ id: z.uuid(), actor: profile, createdAt: insta
 const feedItem = z.discriminatedUnion('type', [
   /** The winery and its local date, never coordinates. */
   post.extend({ type: z.literal('checkIn'), winery: wineryLabel, date: calendarDate }),
-  post.extend({ type: z.literal('badge'), badge: z.object({ id: z.string(), name: z.string() }) }),
+  post.extend({ type: z.literal('badge'), badge: badgeSchema }),
   post.extend({ type: z.literal('journal'), entry: journalEntry }),
 ]);
 

@@ -3,6 +3,7 @@ import { blocks } from '@/server/db/schema/friends';
 import type { Feature } from '@/server/feature';
 import { findPeople, knownPeople } from '@/server/features/friends/people';
 import { askOrAccept, block, blockBy, endFriendship } from '@/server/features/friends/relations';
+import { seedSampleTravellers } from '@/server/features/friends/samples';
 import { route } from '@/server/http/route';
 
 const STRANGERS = { relation: 'none' } as const;
@@ -28,4 +29,5 @@ export const friends: Feature = {
       return STRANGERS;
     }),
   ],
+  seedDemo: seedSampleTravellers,
 };
