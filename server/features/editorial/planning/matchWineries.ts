@@ -23,7 +23,7 @@ export type Match = {
 type Reach = Record<Likeness, number>;
 
 /** Two rows of one list: its author meant two wineries, unless they all but coincide. */
-const DUPLICATE_WITHIN_M: Reach = { same: 250, variant: 250, similar: -1 };
+export const DUPLICATE_WITHIN_M: Reach = { same: 250, variant: 250, similar: -1 };
 /** A row and the catalogue: sources put the pin on different buildings of one estate. */
 const SAME_WINERY_WITHIN_M: Reach = { same: 1000, variant: 500, similar: 30 };
 const SUSPECT_WITHIN_M: Reach = { same: 3000, variant: 3000, similar: 300 };

@@ -1,4 +1,4 @@
-import { regionForm } from '@/core/api/editorialStaff';
+import { regionForm } from '@/core/catalogue/forms';
 import type { Catalogue } from '@/server/features/catalogue/snapshot';
 import { changeTo, idMaker, slugOf, UNSAVED } from '@/server/features/editorial/changes';
 import { countryNamed, nameKey } from '@/server/features/editorial/planning/names';

@@ -1,5 +1,5 @@
-import { wineryForm } from '@/core/api/editorialStaff';
 import type { ColumnMapping, ImportField } from '@/core/api/importStaff';
+import { wineryForm } from '@/core/catalogue/forms';
 import type { Position } from '@/core/geo/distance';
 import type { WineryRow } from '@/server/db/schema/catalogue';
 import { describeIssues, oneLine, quoted } from '@/server/features/editorial/planning/plan';

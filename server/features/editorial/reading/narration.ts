@@ -3,8 +3,9 @@ import { resolve, sep } from 'node:path';
 
 import { z } from 'zod';
 
-import { clipForm, episodeForm, MAX_AUDIO_BYTES, MEGABYTE } from '@/core/api/editorialStaff';
+import { MAX_AUDIO_BYTES, MEGABYTE } from '@/core/api/editorialStaff';
 import { countryCode, latitude, longitude } from '@/core/api/fields';
+import { clipForm, episodeForm } from '@/core/catalogue/forms';
 import type { AudioFacts } from '@/server/db/schema/editorial';
 import { measureAudio } from '@/server/features/editorial/audio';
 import { slugOf } from '@/server/features/editorial/changes';

@@ -1,0 +1,39 @@
+import type { FilePlan } from '@/server/features/editorial/contentFolder';
+import { countOutcomes } from '@/server/features/editorial/importFile';
+
+export function importAsJson(files: FilePlan[]) {
+  const wineries = files
+    .filter(({ holds }) => holds === 'wineries')
+    .flatMap(({ rows }) => rows)
+    .flatMap(({ name, position, region, country, outcome }) =>
+      position ? [{ name, ...position, region, country, outcome }] : [],
+    );
+  const problems = files.flatMap(({ file, rows }) =>
+    rows.flatMap(({ row, name, notes, outcome }) =>
+      notes.map((note) => ({
+        row,
+        message: name ? `${name}: ${note}` : note,
+        rejected: outcome === 'rejected',
+        ...(files.length > 1 && { file }),
+      })),
+    ),
+  );
+  return { wineries, problems, counts: countOutcomes(files.flatMap(({ rows }) => rows)) };
+}
+
+export function importAsText(files: FilePlan[], { dryRun }: { dryRun?: boolean }): string {
+  const lines = files.flatMap(({ file, rows }) => {
+    const details = rows.flatMap(({ row, name, outcome, notes, changes }) => {
+      const said = [
+        ...changes.map(({ field, from, to }) => `${field}: “${from}” → “${to}”.`),
+        ...notes,
+      ];
+      return said.length > 0
+        ? [`  row ${row}, ${name || 'no name'} (${outcome}): ${said.join(' ')}`]
+        : [];
+    });
+    const counts = Object.entries(countOutcomes(rows)).map(([outcome, n]) => `${n} ${outcome}`);
+    return [...details, `${file}: ${counts.join(', ')}`];
+  });
+  return [...lines, ...(dryRun ? ['Dry run: nothing was changed.'] : [])].join('\n');
+}

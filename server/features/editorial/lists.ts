@@ -1,0 +1,106 @@
+import type { RecordFilter, RecordKind, RecordLine } from '@/core/api/editorialStaff';
+import { foldText } from '@/core/text/fold';
+import { perCatalogue, type Catalogue } from '@/server/features/catalogue/snapshot';
+import { titleOf, type AnyRow, type Rows } from '@/server/features/editorial/changes';
+
+const PAGE_SIZE = 50;
+
+function tally(keys: (string | null)[]): Map<string | null, number> {
+  const counts = new Map<string | null, number>();
+  for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
+  return counts;
+}
+
+const inUse = <Row extends AnyRow>(rows: ReadonlyMap<string, Row>) =>
+  [...rows.values()].filter(({ status }) => status !== 'archived');
+
+const countsOf = perCatalogue(({ wineries, clips }) => ({
+  wineriesByRegion: tally(inUse(wineries).map(({ regionId }) => regionId)),
+  clipsByRegion: tally(inUse(clips).map(({ regionId }) => regionId)),
+  clipsByWinery: tally(inUse(clips).map(({ wineryId }) => wineryId)),
+}));
+
+const DETAILS: {
+  [Kind in RecordKind]: (row: Rows[Kind], catalogue: Catalogue) => Partial<RecordLine>;
+} = {
+  regions: ({ id, country, exclusive }, catalogue) => ({
+    country,
+    forMembers: exclusive,
+    wineryCount: countsOf(catalogue).wineriesByRegion.get(id) ?? 0,
+    clipCount: countsOf(catalogue).clipsByRegion.get(id) ?? 0,
+  }),
+  wineries: ({ id, hours }, catalogue) => ({
+    hours,
+    clipCount: countsOf(catalogue).clipsByWinery.get(id) ?? 0,
+  }),
+  clips: ({ kind, durationS, memberOnly, wineryId }, { wineries }) => ({
+    kind,
+    durationS,
+    forMembers: memberOnly,
+    wineryName: wineries.get(wineryId ?? '')?.name,
+  }),
+  episodes: ({ durationS, memberOnly }) => ({ durationS, forMembers: memberOnly }),
+};
+
+const regionIdOf = (row: AnyRow) => ('regionId' in row ? row.regionId : row.id);
+
+/** Sorted once for each version of a table, so a keystroke costs one pass over it. */
+const sortedTables = new WeakMap<object, { row: AnyRow; folded: string }[]>();
+
+export function matchingRecords<Kind extends RecordKind>(
+  catalogue: Catalogue,
+  kind: Kind,
+  { q = '', regionId, status }: RecordFilter,
+): Rows[Kind][] {
+  const table: ReadonlyMap<string, AnyRow> = catalogue[kind];
+  const sorted =
+    sortedTables.get(table) ??
+    [...table.values()]
+      .map((row) => ({ row, folded: foldText(titleOf(row)) }))
+      .sort((a, b) =>
+        (a.folded === b.folded ? a.row.id < b.row.id : a.folded < b.folded) ? -1 : 1,
+      );
+  sortedTables.set(table, sorted);
+  const words = foldText(q).split(/\s+/);
+  return sorted
+    .filter(
+      ({ row, folded }) =>
+        (!status || row.status === status) &&
+        (!regionId || regionIdOf(row) === regionId) &&
+        words.every((word) => folded.includes(word)),
+    )
+    .map(({ row }) => row as Rows[Kind]);
+}
+
+export function recordPage<Kind extends RecordKind>(
+  catalogue: Catalogue,
+  kind: Kind,
+  { cursor = '0', ...filter }: RecordFilter & { cursor?: string },
+) {
+  const rows = matchingRecords(catalogue, kind, filter);
+  const end = Number(cursor) + PAGE_SIZE;
+  const items = rows.slice(Number(cursor), end).map((row) => ({
+    id: row.id,
+    title: titleOf(row),
+    status: row.status,
+    regionName: catalogue.regions.get(regionIdOf(row) ?? '')?.name,
+    ...DETAILS[kind](row, catalogue),
+  }));
+  return { items, total: rows.length, nextCursor: end < rows.length ? String(end) : undefined };
+}
+
+export function regionPlaces({ wineries, clips }: Catalogue, id: string) {
+  return {
+    wineries: inUse(wineries)
+      .filter(({ regionId }) => regionId === id)
+      .sort((a, b) => a.name.localeCompare(b.name)),
+    clips: inUse(clips)
+      .filter(({ regionId }) => regionId === id)
+      .map((clip) => ({
+        id: clip.id,
+        name: clip.title,
+        lat: clip.triggerLat,
+        lng: clip.triggerLng,
+      })),
+  };
+}
