@@ -12,6 +12,7 @@ export type Place = Position & { name: string };
 export type Lookalike<Item> = { item: Item; likeness: Likeness; metres: number };
 
 const SEARCH_RADIUS_M = 3000;
+const SAME_PIN_M = 1;
 /** Keeps the work linear when a whole list shares one position. */
 const MAX_NEIGHBOURS = 40;
 const LIKENESS_ORDER: Likeness[] = ['same', 'variant', 'similar'];
@@ -36,14 +37,13 @@ export function lookalikeFinder<Item extends Place>(items: Item[]) {
     const keys = nameKeys(place.name);
     const degrees = moveBy(place, 0, SEARCH_RADIUS_M).lng - place.lng;
     const nearest = index.neighbors(place.lng, place.lat, MAX_NEIGHBOURS, degrees);
+    const around = new Set([bySpot.get(spotOf(place, keys)), ...nearest.map((at) => entries[at])]);
     const found: Lookalike<Item>[] = [];
-    for (const entry of new Set([
-      bySpot.get(spotOf(place, keys)),
-      ...nearest.map((at) => entries[at]),
-    ])) {
-      const likeness = entry && entry.item !== place && likenessOf(keys, entry.keys);
-      if (likeness)
-        found.push({ item: entry.item, likeness, metres: metresBetween(place, entry.item) });
+    for (const entry of around) {
+      if (!entry || entry.item === place) continue;
+      const metres = metresBetween(place, entry.item);
+      const likeness = likenessOf(keys, entry.keys, metres < SAME_PIN_M);
+      if (likeness) found.push({ item: entry.item, likeness, metres });
     }
     return found.sort(byCloseness);
   };

@@ -9,8 +9,9 @@ const COMMON_WORDS = new Set(
   ).split(' '),
 );
 const LETTERS_PER_TYPO = 6;
+const MAX_TYPOS = 2;
 
-export type NameKeys = { whole: string; distinctive: string; words: string[] };
+export type NameKeys = { whole: string; distinctive: string; words: string[]; digits: string };
 
 /** `same`: but for case, accents and punctuation. `variant`: but for words like “Winery”. */
 export type Likeness = 'same' | 'variant' | 'similar';
@@ -22,24 +23,35 @@ export function nameKeys(name: string): NameKeys {
     .match(/[\p{L}\p{N}]+/gu) ?? [name];
   const telling = all.filter((word) => !COMMON_WORDS.has(word));
   const words = telling.length > 0 ? telling : all;
-  return { whole: all.join(''), distinctive: words.join(''), words };
+  return {
+    whole: all.join(''),
+    distinctive: words.join(''),
+    words,
+    digits: name.replace(/\D/g, ''),
+  };
 }
 
 export const nameKey = (name: string) => nameKeys(name).whole;
 
-export function likenessOf(a: NameKeys, b: NameKeys): Likeness | undefined {
+/** On the very same pin, a misspelt first word is likeness enough. */
+export function likenessOf(a: NameKeys, b: NameKeys, sharePin: boolean): Likeness | undefined {
   if (a.whole === b.whole) return 'same';
   if (a.distinctive === b.distinctive) return 'variant';
-  const digitsOf = ({ whole }: NameKeys) => whole.replace(/\D/g, '');
-  const startsWith = (long: NameKeys, short: NameKeys) =>
-    short.words.every((word, index) => word === long.words[index]);
-  const typos = Math.min(a.distinctive.length, b.distinctive.length) / LETTERS_PER_TYPO;
+  if (a.digits !== b.digits) return undefined;
+  const [firstA = '', firstB = ''] = [a.words[0], b.words[0]];
   const isSimilar =
     startsWith(a, b) ||
     startsWith(b, a) ||
-    distance(a.distinctive, b.distinctive) <= Math.min(2, typos);
-  return isSimilar && digitsOf(a) === digitsOf(b) ? 'similar' : undefined;
+    isMisspelling(a.distinctive, b.distinctive, LETTERS_PER_TYPO) ||
+    (sharePin && firstA !== firstB && isMisspelling(firstA, firstB, LETTERS_PER_TYPO / 2));
+  return isSimilar ? 'similar' : undefined;
 }
+
+const startsWith = (long: NameKeys, short: NameKeys) =>
+  short.words.every((word, index) => word === long.words[index]);
+
+const isMisspelling = (a: string, b: string, lettersPerTypo: number) =>
+  distance(a, b) <= Math.min(MAX_TYPOS, Math.min(a.length, b.length) / lettersPerTypo);
 
 const COUNTRY_CODES = (() => {
   const english = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });

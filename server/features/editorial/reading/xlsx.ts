@@ -2,7 +2,7 @@ import { unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 
 import { MEGABYTE } from '@/core/api/editorialStaff';
-import { MAX_UNZIPPED_BYTES } from '@/core/api/importStaff';
+import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS, MAX_UNZIPPED_BYTES } from '@/core/api/importStaff';
 import { isRefusal } from '@/core/refusal';
 import {
   bestOf,
@@ -11,6 +11,24 @@ import {
   sheetFromGrid,
 } from '@/server/features/editorial/reading/grid';
 import { unusable, type Sheet } from '@/server/features/editorial/reading/sheet';
+
+const MAX_CELLS = MAX_IMPORT_ROWS * MAX_IMPORT_COLUMNS;
+const FILLED_CELL = /<(?:\w+:)?c [^<>]*?r="([A-Z]+)(\d+)"[^<>]*(?<!\/)>/g;
+
+/** The reader fills in every gap, so one stray cell in a far corner would take gigabytes. */
+function checkExtent(part: Uint8Array): void {
+  let [width, height] = [0, 0];
+  for (const [, letters = '', row] of Buffer.from(part).toString().matchAll(FILLED_CELL)) {
+    const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
+    width = Math.max(width, column);
+    height = Math.max(height, Number(row));
+    if (width * height > MAX_CELLS) {
+      throw unusable(
+        `A sheet reaches as far as cell ${letters}${row}. Clear what is not part of the list.`,
+      );
+    }
+  }
+}
 
 /** The workbook reader inflates without a limit, so it is given a copy that is already inflated. */
 function inflated(bytes: Uint8Array): Buffer {
@@ -22,6 +40,7 @@ function inflated(bytes: Uint8Array): Buffer {
       throw unusable(`The workbook is larger than ${MAX_UNZIPPED_BYTES / MEGABYTE} MB unzipped.`);
     },
   });
+  Object.values(parts).forEach(checkExtent);
   return Buffer.from(zipSync(parts, { level: 0 }));
 }
 
