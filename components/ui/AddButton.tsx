@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '@/components/ui/Button';
+import { useBottomClearance } from '@/components/ui/clearance';
+import { colors, space } from '@/constants/theme';
+
+const DIAMETER = 60;
+
+type AddButtonProps = { label: string; onPress: () => void };
+
+/** The round button at the bottom right of a list. */
+export function AddButton({ label, onPress }: AddButtonProps) {
+  const bottom = useBottomClearance();
+  return (
+    <IconButton
+      icon="add"
+      color="onBrand"
+      floating
+      label={label}
+      onPress={onPress}
+      style={[styles.button, { bottom }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    right: space.gutter,
+    width: DIAMETER,
+    height: DIAMETER,
+    backgroundColor: colors.brand,
+  },
+});

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, radius, space, type ColorName } from '@/constants/theme';
+
+type CardProps = {
+  children: ReactNode;
+  /** Makes the whole card one button, so it may hold no other control. */
+  onPress?: () => void;
+  /** Read out in place of the card's text. */
+  label?: string;
+  fill?: ColorName;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Card({ children, onPress, label, fill = 'card', style }: CardProps) {
+  const look = [styles.card, { backgroundColor: colors[fill] }, style];
+  return onPress ? (
+    <Touchable onPress={onPress} aria-label={label} style={look}>
+      {children}
+    </Touchable>
+  ) : (
+    <View style={look}>{children}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.card, padding: space.card, gap: space.sm },
+});

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { useTabBarBottom } from '@/components/ui/clearance';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, floatingShadow, radius, size, space } from '@/constants/theme';
+import type { ToastAction } from '@/services/toast';
+
+const CONFIG: ToastConfig = { snackbar: Snackbar };
+
+export function ToastHost() {
+  return (
+    <Toast
+      config={CONFIG}
+      position="bottom"
+      bottomOffset={useTabBarBottom() + size.tabBar + space.md}
+    />
+  );
+}
+
+function Snackbar({
+  text1,
+  props: { action },
+  isVisible,
+  hide,
+}: ToastConfigParams<{ action?: ToastAction }>) {
+  if (!isVisible) return null;
+  return (
+    <View role="alert" aria-live="polite" style={styles.bar}>
+      <Text variant="secondary" color="page" style={styles.text}>
+        {text1}
+      </Text>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        >
+          <Text variant="capitals" color="gold">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    width: '92%',
+    maxWidth: size.column - space.xl,
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.button,
+    backgroundColor: colors.text,
+    boxShadow: floatingShadow,
+  },
+  text: { flex: 1, paddingHorizontal: space.gutter, paddingVertical: space.md },
+  action: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.gutter },
+});

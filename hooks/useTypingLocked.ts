@@ -1,0 +1,3 @@
+export function useTypingLocked(): boolean {
+  return false;
+}

@@ -1,0 +1,24 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from '@/i18n/en';
+
+declare module 'i18next' {
+  // eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- merging needs an interface
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React renders text as text already.
+  interpolation: { escapeValue: false },
+});
+
+/** For code outside React. Components take theirs from `useTranslation`. */
+export const { t } = i18n;

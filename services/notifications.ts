@@ -1,0 +1,5 @@
+import { requestPermissionsAsync } from 'expo-notifications';
+
+export async function askForNotifications(): Promise<boolean> {
+  return (await requestPermissionsAsync()).granted;
+}

@@ -1,0 +1,57 @@
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import type { RouteChoice } from '@/core/api/tours';
+import { MAX_STOPS } from '@/core/tours/rules';
+import { storedAs } from '@/stores/persisted';
+import { onAccountLeft } from '@/stores/session';
+
+/** The tour being built. Its `id` becomes the tour's id on Start. */
+export type Draft = RouteChoice & {
+  id: string;
+  /** The day's start as YYYY-MM-DD and HH:mm at the first stop. Unset means now. */
+  leaveAt?: { date: string; time: string };
+  /** Minutes at each stop, where they differ from the default. */
+  stayMinutes: Record<string, number>;
+};
+
+const blankDraft = (): Draft => ({
+  id: randomUUID(),
+  mode: 'drive',
+  loop: false,
+  stopIds: [],
+  stayMinutes: {},
+});
+
+export const useDraft = create<Draft>()(persist(blankDraft, storedAs('draft')));
+
+/** Replaces the draft. With no argument it clears it, as after Start. */
+export function newDraft(fields: Partial<Draft> = {}): void {
+  useDraft.setState({ ...blankDraft(), ...fields }, true);
+}
+
+export function changeDraft(changes: Partial<Omit<Draft, 'id'>>): void {
+  useDraft.setState(changes);
+}
+
+/** False when the tour is full. */
+export function addStop(wineryId: string): boolean {
+  const { stopIds } = useDraft.getState();
+  if (stopIds.includes(wineryId)) return true;
+  if (stopIds.length >= MAX_STOPS) return false;
+  changeDraft({ stopIds: [...stopIds, wineryId] });
+  return true;
+}
+
+export function removeStop(wineryId: string): void {
+  changeDraft({ stopIds: useDraft.getState().stopIds.filter((id) => id !== wineryId) });
+}
+
+export function moveStop(from: number, to: number): void {
+  const stopIds = [...useDraft.getState().stopIds];
+  stopIds.splice(to, 0, ...stopIds.splice(from, 1));
+  changeDraft({ stopIds });
+}
+
+onAccountLeft(() => newDraft());
