@@ -1,0 +1,16 @@
+import { configure } from '@testing-library/react-native';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
+}));
+jest.mock('expo-secure-store', () => jest.requireActual('./fakeKeychain'));
+jest.mock('@/services/files', () => jest.requireActual('./fakeFiles'));
+
+configure({ asyncUtilTimeout: 15_000 });

@@ -1,0 +1,3 @@
+import type { ConsolePage } from '@/console/shell/pageTypes';
+
+export const rehearsalPages: ConsolePage[] = [];

@@ -1,0 +1,68 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+} from '@playwright/test';
+
+import { signInToDemo } from '@/__tests__/server/support/demoUser';
+import type { StaffRole } from '@/core/accounts/roles';
+
+const BLENHEIM = { latitude: -41.5134, longitude: 173.9612, accuracy: 10 };
+const DESKTOP = { width: 1280, height: 860 };
+
+export const demoUrl = () => process.env.DEMO_URL ?? '';
+
+type Opener = (
+  options: BrowserContextOptions,
+  storage: Record<string, string>,
+) => ReturnType<BrowserContext['newPage']>;
+
+async function asTraveller(open: Opener, options: BrowserContextOptions = {}) {
+  const session = await signInToDemo(demoUrl());
+  const storage = { sessionToken: session.token, 'user-v1': JSON.stringify(session.user) };
+  return {
+    ...session,
+    page: await open({ permissions: ['geolocation'], geolocation: BLENHEIM, ...options }, storage),
+  };
+}
+
+async function asStaff(open: Opener, role: StaffRole) {
+  const session = await signInToDemo(demoUrl(), `${role}@demo.example`);
+  const staffSession = JSON.stringify({ state: { token: session.token }, version: 1 });
+  return { ...session, page: await open({ viewport: DESKTOP }, { staffSession }) };
+}
+
+export type Traveller = Awaited<ReturnType<typeof asTraveller>>;
+
+type Fixtures = {
+  openBrowser: Opener;
+  /** A new signed-in user in a browser of their own, in Blenheim. Go to `/app/…` yourself. */
+  newTraveller: (options?: BrowserContextOptions) => Promise<Traveller>;
+  /** The demo's sample account for the role. Go to `/console/…` yourself. */
+  newStaff: (role: StaffRole) => Promise<Traveller>;
+};
+
+export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads fixtures from this pattern
+  baseURL: ({}, use) => use(demoUrl()),
+  async openBrowser({ browser, baseURL = '' }, use) {
+    const contexts: BrowserContext[] = [];
+    const crashes: string[] = [];
+    await use(async (options, storage) => {
+      const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value }));
+      const context = await browser.newContext({
+        ...options,
+        storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
+      });
+      contexts.push(context.on('weberror', (error) => crashes.push(String(error.error().stack))));
+      return context.newPage();
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(crashes, 'uncaught errors in the page').toEqual([]);
+  },
+  newTraveller: ({ openBrowser }, use) => use((options) => asTraveller(openBrowser, options)),
+  newStaff: ({ openBrowser }, use) => use((role) => asStaff(openBrowser, role)),
+});
+
+export { expect };
