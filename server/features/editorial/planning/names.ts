@@ -17,7 +17,7 @@ export type NameKeys = { whole: string; distinctive: string; words: string[]; di
 export type Likeness = 'same' | 'variant' | 'similar';
 
 export function nameKeys(name: string): NameKeys {
-  const all = foldText(name)
+  const all = foldText(name.normalize('NFKC'))
     .replace(/['’]/g, '')
     .replaceAll('&', ' and ')
     .match(/[\p{L}\p{N}]+/gu) ?? [name];

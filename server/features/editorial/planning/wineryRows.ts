@@ -29,7 +29,7 @@ const detailsForm = wineryForm.omit({ regionId: true, lat: true, lng: true }).pa
 function readPosition({ point }: SheetRow, cell: CellReader): Position | string {
   if (point) return Number.isFinite(point.lat + point.lng) ? point : 'Its point is not readable.';
   const given = { lat: cell('lat'), lng: cell('lng') };
-  if (!given.lat && !given.lng && !cell('position')) return 'It has no position.';
+  if (!given.lat && !given.lng && !cell('position')) return 'It has no readable position.';
   const texts = given.lat || given.lng ? given : splitPosition(cell('position'));
   if (!texts) return `${quoted(cell('position'))} is not a latitude and longitude.`;
   const lat = readDegrees(texts.lat, 'lat');

@@ -8,12 +8,19 @@ const SEXAGESIMAL = new RegExp(
 const PARTS = /^([a-z]?) ?([-+]?) ?(.+?) ?([a-z]?)$/i;
 const HEMISPHERES = { lat: ['N', 'S'], lng: ['E', 'W'] };
 const WELL_KNOWN_TEXT = /^POINT ?Z? ?\( ?(\S+) (\S+?)(?: \S+)? ?\)$/i;
+const ACCOUNTING_NEGATIVE = /^\(([\d.]+)\)$|^([\d.]+)-$/;
 const MAX_LENGTH = 80;
 
-/** Reads `-41.5`, `-41,5`, `41.5° S` and `41°30′00″S`. Anything else is undefined. */
+/** Reads `-41.5`, `-41,5`, `(41.5)`, `41.5° S` and `41°30′00″S`. Anything else is undefined. */
 export function readDegrees(cell: string, axis: keyof Position): number | undefined {
   if (cell.length > MAX_LENGTH) return undefined;
-  const text = cell.replace(/[−–—]/, '-').replace(',', '.').replace(/\s+/g, ' ').replace(/^'/, '');
+  const text = cell
+    .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
+    .replace(/[−–—]/, '-')
+    .replace(',', '.')
+    .replace(/\s+/g, ' ')
+    .replace(/^'/, '')
+    .replace(ACCOUNTING_NEGATIVE, '-$1$2');
   const [, before = '', sign, digits = '', after = ''] = PARTS.exec(text.trim()) ?? [];
   const hemisphere = (before + after).toUpperCase();
   const [positive, negative] = HEMISPHERES[axis];

@@ -21,7 +21,7 @@ function readGrid(text: string, options: Options) {
     relax_quotes: true,
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
-    ltrim: true,
+    trim: true,
     on_record(cells: string[], { lines }) {
       const linesSpanned = cells.join().split(/[\r\n]/).length;
       grid.push({ row: lines - linesSpanned + 1, cells });

@@ -37,6 +37,6 @@ function readByFormat(bytes: Buffer): Sheet | Promise<Sheet> {
     throw unusable('This is an old .xls or a password-protected workbook. Save it as plain .xlsx.');
   }
   const text = readText(bytes);
-  if (/^\s*(\{|\[\s*[[{\]])/.test(text)) return readGeoJson(text);
+  if (/^\s*(\{|\[\s*[[{\]]|\/[/*])/.test(text)) return readGeoJson(text);
   return /^\s*</.test(text) ? readKml(text.trimStart()) : readCsv(text);
 }
