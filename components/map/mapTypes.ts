@@ -2,8 +2,9 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Position } from '@/core/geo/distance';
 import type { Box, Outline } from '@/core/maps/box';
+import type { MapTone } from '@/core/maps/pinShape';
 
-export type MapTone = 'wine' | 'brand' | 'gold' | 'outline';
+export type { MapTone };
 
 export type MapPin = Position & {
   id: string;

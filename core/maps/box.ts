@@ -44,3 +44,14 @@ export function boxOfOutline(outline: Outline): Box {
 export function boxesOverlap(a: Box, b: Box): boolean {
   return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
 }
+
+/** Grown where needed, so that a single place is shown with its surroundings. */
+export function atLeast(box: Box, radiusM = 300): Box {
+  const [west, south, east, north] = boxNear(centreOf(box), radiusM);
+  return [
+    Math.min(west, box[0]),
+    Math.min(south, box[1]),
+    Math.max(east, box[2]),
+    Math.max(north, box[3]),
+  ];
+}

@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import {
+  copyFileSync,
   existsSync,
   mkdirSync,
   readdirSync,
@@ -14,6 +15,7 @@ import { gzipSync } from 'node:zlib';
 import { ROOT, setUp } from './run.mjs';
 
 const DIST = join(ROOT, 'dist');
+const MAP_WORKER = 'maplibre-gl-worker.mjs';
 const SHARED_SOURCES = ['core', 'package-lock.json', 'scripts/lib/targets.mjs'];
 
 const TARGETS = {
@@ -41,6 +43,11 @@ const TARGETS = {
           env: { WEB_BASE_PATH: '/app' },
           stdio: ['ignore', 'ignore', 2],
         },
+      );
+      // MapLibre fetches its worker by address, so the bundler never sees it.
+      copyFileSync(
+        join(ROOT, 'node_modules/maplibre-gl/dist', MAP_WORKER),
+        join(DIST, 'app', MAP_WORKER),
       );
       compress('dist/app');
     },

@@ -1,0 +1,106 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import type { RegionRecord, WineryRecord } from '@/core/api/catalogue';
+import { indexCatalogue } from '@/core/catalogue/copy';
+import { searchRegions, searchWineries, shortlist } from '@/core/catalogue/search';
+import { SUGGESTED_STOPS, suggestStops } from '@/core/catalogue/suggestion';
+import { moveBy } from '@/core/geo/distance';
+
+import { EVERY_DAY_TEN_TO_FIVE, regionRecord, wineryRecord } from '../support/catalogueRecords';
+
+const HERE = { lat: -41.5, lng: 173.85 };
+
+function indexOf(wineries: Partial<WineryRecord>[], regions: Partial<RegionRecord>[] = [{}]) {
+  return indexCatalogue({
+    regions: regions.map(regionRecord),
+    wineries: wineries.map(wineryRecord),
+    tallies: { regions: {}, narratedIds: ['Told'] },
+  });
+}
+
+const namesOf = (records: { name: string }[]) => records.map(({ name }) => name);
+
+const named = indexOf(
+  ["Hunter's Wines", 'Te Kairanga Māori', 'Château Élan', 'Bay View', 'Cloudy Bay', 'Embay'].map(
+    (name) => ({ name }),
+  ),
+);
+
+test.each([
+  ['chateau elan', ['Château Élan']],
+  ['ÉLAN châ', ['Château Élan']],
+  ['maori', ['Te Kairanga Māori']],
+  ['hunters', ["Hunter's Wines"]],
+  ['hunter’s', ["Hunter's Wines"]],
+  ['bay', ['Bay View', 'Cloudy Bay', 'Embay']],
+  ['.*%', []],
+])('searching for %s', (text, names) => {
+  expect(namesOf(searchWineries(named, text))).toEqual(names);
+});
+
+test('any name is found by itself', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme' }), (name) => {
+      expect(searchWineries(indexOf([{ name }]), name)).toHaveLength(1);
+    }),
+  );
+});
+
+test('regions are searched the same way', () => {
+  const { regions } = indexOf([], [{ id: 'a', name: 'Hawke’s Bay' }, { name: 'Nelson' }]);
+  expect(namesOf(searchRegions(regions, 'hawkes'))).toEqual(['Hawke’s Bay']);
+});
+
+test('archived wineries resolve by id but are in no list', () => {
+  const index = indexOf([{ name: 'Gone', listed: false }, { name: 'Here' }]);
+  expect(namesOf(index.wineries)).toEqual(['Here']);
+  expect(namesOf(index.wineriesByRegion.get('valley') ?? [])).toEqual(['Here']);
+  expect(index.wineryById.get('Gone')?.listed).toBe(false);
+});
+
+test('filters narrow the list, and distance orders it', () => {
+  const index = indexOf(
+    [
+      { name: 'Cape', regionId: 'cape', schedule: EVERY_DAY_TEN_TO_FIVE, lat: -33.9, lng: 18.8 },
+      { name: 'Open', schedule: EVERY_DAY_TEN_TO_FIVE, ...moveBy(HERE, 900, 0) },
+      { name: 'Told', ...moveBy(HERE, 100, 0) },
+    ],
+    [{}, { id: 'cape', timeZone: 'Africa/Johannesburg' }],
+  );
+  const names = (criteria: Parameters<typeof shortlist>[1]) =>
+    namesOf(shortlist(index, criteria).wineries);
+  expect(names({ regionId: 'cape' })).toEqual(['Cape']);
+  expect(names({ openAt: '2027-01-06T23:00:00Z' })).toEqual(['Open']);
+  expect(names({ openAt: '2027-01-06T10:00:00Z' })).toEqual(['Cape']);
+  expect(names({ narratedOnly: true })).toEqual(['Told']);
+  expect(names({ regionId: 'valley', excludedIds: new Set(['Told']) })).toEqual(['Open']);
+  expect(names({ nearestTo: HERE })).toEqual(['Told', 'Open', 'Cape']);
+});
+
+test('a suggested tour prefers stories to nearness', () => {
+  const candidates = Array.from({ length: 8 }, (_, at) => ({
+    id: String(at),
+    narrated: at % 2 === 1,
+    ...moveBy(HERE, 0, at * 1500),
+  }));
+  expect(suggestStops(candidates).sort()).toEqual(['1', '3', '5', '7']);
+});
+
+test('a suggested tour repeats no stop, and needs two', () => {
+  const offset = fc.integer({ min: 0, max: 5000 });
+  fc.assert(
+    fc.property(fc.array(fc.tuple(offset, offset, fc.boolean())), (spots) => {
+      const stops = suggestStops(
+        spots.map(([north, east, narrated], at) => ({
+          id: String(at),
+          narrated,
+          ...moveBy(HERE, north, east),
+        })),
+      );
+      expect(new Set(stops).size).toBe(
+        spots.length < 2 ? 0 : Math.min(spots.length, SUGGESTED_STOPS),
+      );
+    }),
+  );
+});

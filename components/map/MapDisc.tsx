@@ -1,0 +1,36 @@
+import { StyleSheet, Text, View } from 'react-native';
+
+import { STOP_RADIUS, TRAVELLER_RADIUS } from '@/components/map/mapLook';
+import type { MapTone } from '@/components/map/mapTypes';
+import { colors, radius, space, typeStyles } from '@/constants/theme';
+
+const RIM = 2;
+
+type MapDiscProps = { figure?: number; tone?: MapTone };
+
+/** A numbered stop, a cluster with its count or, with no figure, the traveller. */
+export function MapDisc({ figure, tone = 'wine' }: MapDiscProps) {
+  const side = 2 * (RIM + (figure === undefined ? TRAVELLER_RADIUS : STOP_RADIUS));
+  return (
+    <View style={[styles.disc, { backgroundColor: colors[tone], minWidth: side, height: side }]}>
+      {figure !== undefined && (
+        <Text allowFontScaling={false} style={[styles.figure, tone === 'gold' && styles.onGold]}>
+          {figure}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.pill,
+    borderWidth: RIM,
+    borderColor: colors.raised,
+  },
+  figure: { ...typeStyles.label, color: colors.onBrand },
+  onGold: { color: colors.text },
+});

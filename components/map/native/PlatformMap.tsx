@@ -1,0 +1,118 @@
+import { useMemo, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import MapView, { Marker, type MapPressEvent } from 'react-native-maps';
+
+import { indexPins } from '@/components/map/clusters';
+import { MapFrame } from '@/components/map/MapFrame';
+import { focusPadding } from '@/components/map/mapLook';
+import type { MapCanvasProps, MapInsets, MapPin } from '@/components/map/mapTypes';
+import { fromViewport, toLatLng, toViewport } from '@/components/map/native/coordinates';
+import { DiscMarker } from '@/components/map/native/DiscMarker';
+import { Areas, CircleShape, RouteShape } from '@/components/map/native/Shapes';
+import { pinImage } from '@/components/map/pinImages';
+import { useMapFocus } from '@/components/map/useMapFocus';
+import { useSplitPins } from '@/components/map/useSplitPins';
+import { atLeast, type Box } from '@/core/maps/box';
+import { PIN_SIZE, SELECTED_PIN_SCALE } from '@/core/maps/pinShape';
+import { mapColors } from '@/core/maps/style';
+
+const GOOGLE_STYLE = [
+  { featureType: 'landscape', elementType: 'geometry', stylers: [{ color: mapColors.land }] },
+  { featureType: 'water', elementType: 'geometry', stylers: [{ color: mapColors.water }] },
+  { featureType: 'poi', stylers: [{ visibility: 'off' }] },
+  { featureType: 'poi.park', stylers: [{ visibility: 'on' }, { saturation: -50 }] },
+];
+
+export function PlatformMap(props: MapCanvasProps & { provider: 'google' | undefined }) {
+  const { label, provider, interactive = true, selectedPinId, traveller, insets } = props;
+  const map = useRef<MapView>(null);
+  const { width } = useWindowDimensions();
+  const [firstView] = useState(() => atLeast(props.focus));
+  const [view, setView] = useState(firstView);
+  const [isReady, setIsReady] = useState(false);
+  const [isLaidOut, setIsLaidOut] = useState(false);
+
+  function moveTo([west, south, east, north]: Box, covered?: MapInsets, animated = true) {
+    const corners = [toLatLng({ lat: south, lng: west }), toLatLng({ lat: north, lng: east })];
+    map.current?.fitToCoordinates(corners, { edgePadding: focusPadding(covered), animated });
+  }
+  // Android throws if a map with no size is asked to fit anything.
+  useMapFocus(isReady && isLaidOut ? moveTo : undefined, props);
+
+  const { loose, stops, selected } = useSplitPins(props.pins, selectedPinId);
+  const markersIn = useMemo(() => indexPins(loose), [loose]);
+  const { pins, clusters } = useMemo(() => markersIn(view, width), [markersIn, view, width]);
+
+  function handlePress({ nativeEvent }: MapPressEvent) {
+    if (nativeEvent.action !== 'marker-press') props.onPress?.();
+  }
+
+  function pinMarker(pin: MapPin) {
+    const isSelected = pin.id === selectedPinId;
+    const height = PIN_SIZE.height * (isSelected ? SELECTED_PIN_SCALE : 1);
+    return (
+      <Marker
+        key={`${pin.id} ${pin.tone} ${isSelected}`}
+        accessibilityLabel={pin.name}
+        coordinate={toLatLng(pin)}
+        image={pinImage(pin.tone, isSelected)}
+        centerOffset={{ x: 0, y: -height / 2 }}
+        zIndex={isSelected ? 2 : 0}
+        tracksViewChanges={false}
+        stopPropagation
+        onPress={() => props.onPinPress?.(pin.id)}
+      />
+    );
+  }
+
+  return (
+    <MapFrame style={props.style} pointerEvents={interactive ? 'auto' : 'none'}>
+      <MapView
+        ref={map}
+        accessibilityLabel={label}
+        style={StyleSheet.absoluteFill}
+        provider={provider}
+        customMapStyle={GOOGLE_STYLE}
+        userInterfaceStyle="light"
+        initialRegion={toViewport(firstView)}
+        legalLabelInsets={{ top: 0, right: 0, left: 0, bottom: insets?.bottom ?? 0 }}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        showsPointsOfInterests={false}
+        onLayout={() => setIsLaidOut(true)}
+        onMapReady={() => setIsReady(true)}
+        onRegionChangeComplete={(viewport) => setView(fromViewport(viewport))}
+        onPress={handlePress}
+      >
+        {props.areas && <Areas areas={props.areas} view={view} />}
+        {props.circles?.map((circle) => (
+          <CircleShape key={circle.id} {...circle} />
+        ))}
+        {props.routes?.map((route) => (
+          <RouteShape key={route.id} {...route} />
+        ))}
+        {[...pins.filter(({ id }) => id !== selectedPinId), ...selected].map(pinMarker)}
+        {clusters.map((cluster) => (
+          <DiscMarker
+            key={cluster.key}
+            at={cluster}
+            figure={cluster.count}
+            onPress={() => moveTo(atLeast(cluster.box()), insets)}
+          />
+        ))}
+        {stops.map((stop) => (
+          <DiscMarker
+            key={`${stop.id} ${stop.number} ${stop.tone}`}
+            at={stop}
+            figure={stop.number}
+            tone={stop.tone}
+            onPress={() => props.onPinPress?.(stop.id)}
+          />
+        ))}
+        {traveller && <DiscMarker at={traveller} tone="brand" />}
+      </MapView>
+    </MapFrame>
+  );
+}
