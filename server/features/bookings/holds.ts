@@ -1,0 +1,115 @@
+import { and, eq } from 'drizzle-orm';
+
+import { amountFor, HOLD_MINUTES, isHeld } from '@/core/bookings/rules';
+import { salesCloseAt } from '@/core/marketplace/schedule';
+import { found, Refusal } from '@/core/refusal';
+import { isoAfter, MINUTE_MS } from '@/core/time/zones';
+import type { Context } from '@/server/context';
+import { bookings, type BookingRow } from '@/server/db/schema/bookings';
+import { departures, guidedTours, operators } from '@/server/db/schema/marketplace';
+import { describeBooking } from '@/server/features/bookings/letters';
+import { CHECK_AGAIN_MS } from '@/server/features/bookings/reconcile';
+import { countSeats, lockDepartures, seatsLeft } from '@/server/features/bookings/seats';
+import { readCatalogue } from '@/server/features/catalogue/snapshot';
+import { isOnMarket, sellingRegion } from '@/server/features/marketplace/offers';
+import { processorFor } from '@/server/payments/processors';
+
+type HoldRequest = { id: string; departureId: string; partySize: number };
+
+/** Checks and takes the seats under one lock. Repeating an id changes nothing. */
+export async function holdSeats(ctx: Context, userId: string, request: HoldRequest): Promise<void> {
+  const { id, departureId, partySize } = request;
+  const catalogue = await readCatalogue(ctx);
+  const idTaken = new Refusal(409, 'idTaken', 'Make a new id for this booking');
+
+  await ctx.db.transaction(async (tx) => {
+    const [locked] = await lockDepartures(tx, eq(departures.id, departureId));
+    const [earlier] = await tx
+      .select({ userId: bookings.userId })
+      .from(bookings)
+      .where(eq(bookings.id, id));
+    if (earlier?.userId === userId) return;
+    if (earlier) throw idTaken;
+
+    const departure = found(locked, 'Departure');
+    const [offer] = await tx
+      .select({ tour: guidedTours, operator: operators })
+      .from(guidedTours)
+      .innerJoin(operators, eq(operators.id, guidedTours.operatorId))
+      .where(and(eq(guidedTours.id, departure.guidedTourId), isOnMarket));
+    const { tour, operator } = found(offer, 'Departure');
+    const region = found(sellingRegion(ctx, catalogue, operator.regionId), 'Departure');
+
+    const now = ctx.now();
+    const closesAt = salesCloseAt(departure.startsAt, tour.cutoffHours);
+    if (departure.status !== 'scheduled' || closesAt <= now) {
+      throw new Refusal(409, 'salesClosed', 'This departure is no longer on sale');
+    }
+    const left = await countSeats(tx, departureId, seatsLeft(now));
+    if (partySize > left) {
+      const message = left === 0 ? 'This departure is full' : `Seats left: only ${left}`;
+      throw new Refusal(409, 'notEnoughSeats', message, { seatsLeft: left });
+    }
+
+    const inserted = await tx
+      .insert(bookings)
+      .values({
+        // The columns of `tourTerms` are copied by name.
+        ...tour,
+        id,
+        userId,
+        guidedTourId: tour.id,
+        departureId,
+        partySize,
+        amountMinor: amountFor(tour.priceMinor, partySize),
+        status: 'pendingPayment',
+        createdAt: now,
+        holdUntil: isoAfter(now, HOLD_MINUTES * MINUTE_MS),
+        date: departure.date,
+        startsAt: departure.startsAt,
+        salesCloseAt: closesAt,
+        timeZone: region.timeZone,
+        country: region.country,
+        operatorName: operator.name,
+        operatorPhone: operator.phone,
+      })
+      .onConflictDoNothing()
+      .returning({ id: bookings.id });
+    if (inserted.length === 0) throw idTaken;
+  });
+}
+
+/**
+ * The card page for a live hold. Its address is handed out only once the payment's id is stored,
+ * so no money can arrive that the reconciling job would not find.
+ */
+export async function openCardPage(
+  ctx: Context,
+  booking: BookingRow,
+  returnUrl: string,
+): Promise<string> {
+  const { id, country, amountMinor, currency, holdUntil } = booking;
+  if (!isHeld(booking, ctx.now())) {
+    throw new Refusal(409, 'notHeld', 'These seats are no longer waiting for a payment');
+  }
+  const payment = await processorFor(ctx, country)
+    ?.openCheckout({
+      reference: id,
+      amountMinor,
+      currency,
+      description: describeBooking(booking),
+      expiresAt: holdUntil,
+      returnUrl,
+      eventsUrl: `${ctx.settings.publicUrl}/payments/${country}/events`,
+    })
+    .catch((error: unknown) => ctx.log.warn({ err: error, bookingId: id }, 'checkout not opened'));
+  if (!payment) {
+    const message = 'Card payments are not answering. Your seats are held: try again in a moment';
+    throw new Refusal(424, 'processorDown', message);
+  }
+  await ctx.db
+    .update(bookings)
+    .set({ paymentRef: payment.id, checkAt: isoAfter(ctx.now(), CHECK_AGAIN_MS) })
+    .where(and(eq(bookings.id, id), eq(bookings.paymentRef, '')));
+  return payment.checkoutUrl;
+}

@@ -1,0 +1,43 @@
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
+
+import { DRIZZLE_OPTIONS, onlyRow, type Db } from '@/server/db/database';
+import { bookings } from '@/server/db/schema/bookings';
+import { departures } from '@/server/db/schema/marketplace';
+
+export const isSoldRow = sql`${bookings.status} in ('paid', 'confirmed')`;
+export const isLiveRow = sql`${bookings.status} in ('pendingPayment', 'paid', 'confirmed')`;
+
+/**
+ * Seats sold or held on the departure of the enclosing query. They are counted, never stored, so a
+ * lapsed hold frees its seats with no job having run.
+ */
+export function seatsTaken(now: string, exceptBookingId?: string): SQL<number> {
+  const count = new QueryBuilder(DRIZZLE_OPTIONS)
+    .select({ seats: sql`coalesce(sum(${bookings.partySize}), 0)::int` })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.departureId, departures.id),
+        sql`(${isSoldRow} or (${bookings.status} = 'pendingPayment' and ${bookings.holdUntil} > ${now}))`,
+        exceptBookingId === undefined ? undefined : ne(bookings.id, exceptBookingId),
+      ),
+    );
+  return sql<number>`(${count})`;
+}
+
+export function seatsLeft(now: string, exceptBookingId?: string): SQL<number> {
+  const onSale = sql`${departures.capacity} - ${departures.blockedSeats}`;
+  return sql<number>`greatest(0, ${onSale} - ${seatsTaken(now, exceptBookingId)})`;
+}
+
+/** Whatever changes a departure's seats or bookings takes this lock first, and only then reads. */
+export function lockDepartures(tx: Db, which: SQL | undefined) {
+  return tx.select().from(departures).where(which).orderBy(departures.id).for('no key update');
+}
+
+/** A statement of its own after the lock, so that it sees what the last holder committed. */
+export async function countSeats(tx: Db, departureId: string, seats: SQL<number>) {
+  const rows = await tx.select({ seats }).from(departures).where(eq(departures.id, departureId));
+  return onlyRow(rows).seats;
+}
