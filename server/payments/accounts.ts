@@ -11,7 +11,11 @@ const RULES = {
   URL: [z.url().regex(PRIVATE_TRANSPORT), 'an https address (plain http only on loopback)'],
   KEY: [z.string().regex(/^[!-~]{16,}$/), 'an API key of at least 16 characters, with no spaces'],
   SECRET: [
-    z.templateLiteral(['whsec_', z.base64().min(32)]).pipe(z.string().min(38)),
+    z
+      .string()
+      .startsWith('whsec_')
+      .transform((secret) => secret.slice('whsec_'.length))
+      .pipe(z.base64().min(32)),
     '"whsec_" and at least 24 bytes in base64',
   ],
 } as const;
