@@ -46,14 +46,14 @@ type Fixtures = {
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads fixtures from this pattern
   baseURL: ({}, use) => use(demoUrl()),
-  async openBrowser({ browser, baseURL = '' }, use) {
+  async openBrowser({ browser }, use) {
     const contexts: BrowserContext[] = [];
     const crashes: string[] = [];
     await use(async (options, storage) => {
       const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value }));
       const context = await browser.newContext({
         ...options,
-        storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
+        storageState: { cookies: [], origins: [{ origin: demoUrl(), localStorage }] },
       });
       contexts.push(context.on('weberror', (error) => crashes.push(String(error.error().stack))));
       return context.newPage();

@@ -22,6 +22,7 @@ program
   .command('import <path>')
   .description('load a content folder or one file')
   .option('--data <dir>', DATA_HELP)
+  .option('--columns <fields>', 'the field of each column in order, such as name,,lng,lat')
   .option('--dry-run', 'show what would change, and change nothing')
   .option('--json', 'print the result as JSON')
   .action(async (path, options) => (await import('@/server/cli/import')).runImport(path, options));

@@ -3,24 +3,28 @@ import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-cor
 import { STAFF_ROLES } from '@/core/accounts/roles';
 import { instant } from '@/server/db/columns';
 
-export const users = pgTable('users', {
-  id: uuid().primaryKey().defaultRandom(),
-  /** A lower-case email address or an E.164 number. Null once the account is closed. */
-  contact: text().unique(),
-  username: text().notNull().unique(),
-  displayName: text().notNull(),
-  homeCountry: text(),
-  leaderboardVisible: boolean().notNull().default(true),
-  shareJournalByDefault: boolean().notNull().default(false),
-  timeZone: text().notNull().default('UTC'),
-  nextTimeZone: text(),
-  nextTimeZoneFrom: instant(),
-  ageConfirmed: boolean().notNull().default(false),
-  role: text({ enum: STAFF_ROLES }),
-  createdAt: instant().notNull(),
-  /** A closed account is hidden at once and erased later. */
-  closedAt: instant(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** A lower-case email address or an E.164 number. Null once the account is closed. */
+    contact: text().unique(),
+    username: text().notNull().unique(),
+    displayName: text().notNull(),
+    homeCountry: text(),
+    leaderboardVisible: boolean().notNull().default(true),
+    shareJournalByDefault: boolean().notNull().default(false),
+    timeZone: text().notNull().default('UTC'),
+    nextTimeZone: text(),
+    nextTimeZoneFrom: instant(),
+    ageConfirmed: boolean().notNull().default(false),
+    role: text({ enum: STAFF_ROLES }),
+    createdAt: instant().notNull(),
+    /** A closed account is hidden at once and erased later. */
+    closedAt: instant(),
+  },
+  (table) => [index('users_username_prefix').on(table.username.op('text_pattern_ops'))],
+);
 
 /** A column for rows that are erased together with their user. */
 export const ownerId = () =>

@@ -19,6 +19,7 @@ import {
   seedSampleStaff,
 } from '@/server/features/accounts/staff';
 import { ensureUser, readUser, updateProfile } from '@/server/features/accounts/users';
+import { befriendSamples } from '@/server/features/friends/samples';
 import { isUnlimited } from '@/server/http/rateLimits';
 import { route } from '@/server/http/route';
 
@@ -40,7 +41,9 @@ export const accounts: Feature = {
       const contact = normaliseContact(body.contact);
       await spendCode(ctx, contact, body.code);
       const id = await ensureUser(ctx, contact);
-      return { token: await openSession(ctx, id), user: await readUser(ctx, id) };
+      const user = await readUser(ctx, id);
+      if (ctx.settings.mode === 'demo' && !user.ageConfirmed) await befriendSamples(ctx, id);
+      return { token: await openSession(ctx, id), user };
     }),
     route(api.endSession, async (ctx, { body, user, request }) => {
       await revokeSessions(ctx.db, user.id, body.everywhere ? undefined : bearerToken(request));
