@@ -9,7 +9,7 @@ import { HOUR_MS } from '@/core/time/zones';
 import { dependencies } from '@/package.json';
 import { PLATFORM_PROBLEM, runBuilder } from '@/server/routing/binaries';
 import { graphFiles, SPEED_TABLE, valhallaConfig } from '@/server/routing/config';
-import { leftHandCountriesXml } from '@/server/routing/drivingSide';
+import { countriesXml } from '@/server/routing/drivingSide';
 import { isSimplifiedName, withOwnIds } from '@/server/routing/simplified';
 
 export type RoadSource = { name: string; sha256: string; read(): Promise<Readable> };
@@ -31,12 +31,7 @@ export async function ensureGraph(root: string, sources: RoadSource[], options: 
   const sorted = sources.toSorted((a, b) => a.sha256.localeCompare(b.sha256));
   const recipe = [
     sorted.map(({ name, sha256 }) => [sha256, isSimplifiedName(name)]),
-    [
-      dependencies['@valhallajs/valhallajs'],
-      valhallaConfig(''),
-      SPEED_TABLE,
-      leftHandCountriesXml(),
-    ],
+    [dependencies['@valhallajs/valhallajs'], valhallaConfig(''), SPEED_TABLE, countriesXml()],
   ];
   const version = createHash('sha256').update(JSON.stringify(recipe)).digest('hex').slice(0, 16);
   const graphDir = join(root, version);
@@ -73,7 +68,7 @@ async function build(workDir: string, sources: RoadSource[], { signal, onProgres
   await writeFile(files.speeds, JSON.stringify(SPEED_TABLE));
 
   const countries = join(workDir, 'countries.osm');
-  await writeFile(countries, leftHandCountriesXml());
+  await writeFile(countries, countriesXml());
   await runBuilder('valhalla_build_admins', config, [countries], { signal });
 
   const inputs: string[] = [];

@@ -3,8 +3,9 @@ import Flatbush from 'flatbush';
 import type { TourLeg } from '@/core/api/tours';
 import { METRES_PER_DEGREE, moveBy, type Position } from '@/core/geo/distance';
 import { decodePath, nearestOnSegment } from '@/core/geo/path';
+import { triggerOf, triggerRadiusOf } from '@/core/tours/clipPlace';
 import { cheapest } from '@/core/tours/optimise';
-import { DEFAULT_TRIGGER_RADIUS_M, type TourMode } from '@/core/tours/rules';
+import type { TourMode } from '@/core/tours/rules';
 import type { ClipRow } from '@/server/db/schema/catalogue';
 import { isListed, perCatalogue, type Catalogue } from '@/server/features/catalogue/snapshot';
 
@@ -40,9 +41,9 @@ export function indexClips(clips: ClipRow[]) {
     return areas
       .search(...boundsOf(path))
       .flatMap((at) => roadside[at] ?? [])
-      .map((clip) => ({ clip, segment: firstSegmentInside(path, clip, mode) }))
-      .filter(({ segment }) => segment >= 0)
-      .sort((a, b) => a.segment - b.segment)
+      .map((clip) => ({ clip, step: firstStepInside(path, clip, mode) }))
+      .filter(({ step }) => step >= 0)
+      .sort((a, b) => a.step - b.step)
       .map(({ clip }) => clip);
   }
 
@@ -108,14 +109,6 @@ export function assignClips(
   };
 }
 
-export function triggerOf(clip: ClipRow): Position {
-  return { lat: clip.triggerLat, lng: clip.triggerLng };
-}
-
-export function triggerRadiusOf(clip: ClipRow, mode: TourMode): number {
-  return clip.triggerRadiusM ?? DEFAULT_TRIGGER_RADIUS_M[mode];
-}
-
 function boundsOf(path: Position[]): [number, number, number, number] {
   let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const { lat, lng } of path) {
@@ -127,14 +120,19 @@ function boundsOf(path: Position[]): [number, number, number, number] {
   return [west, south, east, north];
 }
 
-function firstSegmentInside(path: Position[], clip: ClipRow, mode: TourMode): number {
+/** How many segments along the path, in part or whole, it first passes the clip. Negative for never. */
+function firstStepInside(path: Position[], clip: ClipRow, mode: TourMode): number {
   const trigger = triggerOf(clip);
   const radiusM = triggerRadiusOf(clip, mode);
   const south = trigger.lat - radiusM / METRES_PER_DEGREE;
   const north = trigger.lat + radiusM / METRES_PER_DEGREE;
-  return path.findIndex((to, at) => {
+  for (let at = 0; at < path.length; at++) {
+    const to = path[at];
     const from = path[at - 1] ?? to;
-    if ((from.lat < south && to.lat < south) || (from.lat > north && to.lat > north)) return false;
-    return nearestOnSegment(trigger, from, to).distanceM <= radiusM;
-  });
+    if (!from || !to) continue;
+    if (Math.max(from.lat, to.lat) < south || Math.min(from.lat, to.lat) > north) continue;
+    const { distanceM, fraction } = nearestOnSegment(trigger, from, to);
+    if (distanceM <= radiusM) return at + fraction;
+  }
+  return -1;
 }
