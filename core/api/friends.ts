@@ -4,7 +4,6 @@ import { endpoint } from '@/core/api/endpoint';
 import { byUuid, listOf } from '@/core/api/fields';
 
 export const MIN_SEARCH_LENGTH = 2;
-export const MAX_SEARCH_LENGTH = 40;
 
 /** All that one traveller learns about another. */
 export const profile = z.object({ id: z.uuid(), username: z.string(), displayName: z.string() });
@@ -22,7 +21,7 @@ export const searchPeople = endpoint({
   path: '/people',
   summary: 'Travellers whose username begins with `q`',
   access: 'user',
-  query: z.object({ q: z.string().trim().min(MIN_SEARCH_LENGTH).max(MAX_SEARCH_LENGTH) }),
+  query: z.object({ q: z.string().trim().min(MIN_SEARCH_LENGTH).max(100) }),
   answer: listOf(person),
 });
 

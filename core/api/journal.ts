@@ -4,8 +4,6 @@ import { endpoint } from '@/core/api/endpoint';
 import { byUuid, catalogueId, done, instant, listOf, pageQuery } from '@/core/api/fields';
 import { MAX_PHOTO_BYTES, MAX_RATING } from '@/core/journal/rules';
 
-export const MAX_QUERY_LENGTH = 100;
-
 const atMost = (length: number) =>
   z.string().trim().max(length, `Use at most ${length} characters`);
 
@@ -65,7 +63,7 @@ export const listEntries = endpoint({
   summary: 'Your entries, newest first. `q` searches wine name, varietal, note and winery name',
   access: 'user',
   query: pageQuery.extend({
-    q: z.string().max(MAX_QUERY_LENGTH).optional(),
+    q: z.string().max(100).optional(),
     /** This many stars or more. */
     rating: z.coerce.number<number>().int().min(1).max(MAX_RATING).optional(),
     regionId: catalogueId.optional(),

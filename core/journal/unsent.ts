@@ -6,6 +6,8 @@ export type LocalEntry = JournalEntry & {
   /** The name of a photo on the phone that has not been uploaded yet. */
   photoFile?: string;
   unsent?: boolean;
+  /** Why the server would not take it. It stays on the phone, to be corrected. */
+  refusal?: string;
 };
 
 export type JournalWrite = { entry: LocalEntry; deleted?: boolean };

@@ -1,1 +1,51 @@
-export const concierge = {} as const;
+export const concierge = {
+  book: 'Book tasting',
+  empty: {
+    title: 'No tastings requested',
+    message: 'Tell us where and when, and our concierge books it with the winery.',
+  },
+  form: {
+    winery: 'Winery',
+    date: 'Date',
+    dateInPast: 'Choose today or a later date at the winery',
+    partySize: 'Party size',
+    window: 'Time of day',
+    notes: 'Notes',
+    notesHint: 'Optional: an occasion, access needs, wines you hope to try.',
+    member: 'As a member, you go to the front of the queue.',
+    free: 'A person arranges this with the winery and answers here. Members are served first.',
+    send: 'Send request',
+  },
+  windows: { morning: 'Morning', midday: 'Midday', afternoon: 'Afternoon', anyTime: 'Any time' },
+  statuses: {
+    submitted: 'Submitted',
+    inProgress: 'In progress',
+    confirmed: 'Confirmed',
+    declined: 'Declined',
+    cancelled: 'Cancelled',
+  },
+  priority: 'Priority',
+  party_one: '1 person',
+  party_other: '{{count}} people',
+  request: {
+    title: 'Tasting',
+    confirmed: 'Confirmed for {{time}}, local time',
+    cancel: 'Cancel request',
+    cancelQuestion: 'Cancel this request?',
+    keep: 'Keep it',
+  },
+  thread: {
+    title: 'Messages',
+    empty: 'Questions or a change of plan? Write to the concierge below.',
+    senders: { user: 'You', agent: 'Concierge' },
+    write: 'Message',
+    send: 'Send',
+  },
+  push: {
+    agent: 'The concierge has replied',
+    inProgress: 'We’re arranging your tasting',
+    confirmed: 'Your tasting is confirmed',
+    declined: 'We couldn’t book your tasting',
+    booking: { confirmed: 'Your booking is confirmed', refunded: 'Your booking has been refunded' },
+  },
+} as const;

@@ -1,1 +1,38 @@
-export const friends = {} as const;
+export const friends = {
+  search: 'Search by username',
+  handle: '@{{username}}',
+  empty: {
+    title: 'No friends yet',
+    message: 'Search for a username above, or tell a friend yours: @{{username}}.',
+  },
+  nobody: 'No username begins with “{{search}}”.',
+  groups: {
+    incoming: 'Requests',
+    friend: 'Your friends',
+    outgoing: 'Waiting for an answer',
+    blocked: 'Blocked',
+  },
+  relations: { friend: 'Friend', outgoing: 'Request sent', blocked: 'Blocked' },
+  add: 'Add friend',
+  accept: 'Accept',
+  decline: 'Decline',
+  withdraw: 'Withdraw request',
+  unblock: 'Unblock',
+  options: 'Options for {{name}}',
+  remove: 'Remove friend',
+  removeDetail: 'You stop seeing each other’s posts. They are not told.',
+  block: 'Block',
+  blockDetail: 'They can no longer find you, ask you or see your posts. They are not told.',
+  feed: {
+    empty: {
+      title: 'Nothing here yet',
+      message: 'Check-ins, badges and shared wines of you and your friends show here.',
+      action: 'Find friends',
+    },
+    you: 'You',
+    did: { checkIn: 'Checked in', badge: 'Earned a badge', journal: 'Shared a wine' },
+    cheers: 'Cheers',
+    count_one: '1 cheers',
+    count_other: '{{count}} cheers',
+  },
+} as const;

@@ -1,1 +1,13 @@
-export const podcasts = {} as const;
+export const podcasts = {
+  allRegions: 'All regions',
+  empty: { title: 'No episodes yet', message: 'Podcasts from the regions will show here.' },
+  members: 'Members',
+  left: '{{time}} left',
+  play: 'Play {{title}}',
+  pause: 'Pause {{title}}',
+  unlock: '{{title}}, for members',
+  back: 'Back {{seconds}} s',
+  forward: 'Skip {{seconds}} s',
+  progress: 'Position in the episode',
+  failed: 'The episode stopped. Check your connection and press play.',
+} as const;

@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+
+import { goBack } from '@/components/ui/Header';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+
+type FormState = { isDirty: boolean; isSubmitSuccessful: boolean };
+
+/** Goes back when a form has been saved. Until then, leaving it with changes asks first. */
+export function useLeaveOnceSaved({ isDirty, isSubmitSuccessful }: FormState): void {
+  useDiscardGuard(isDirty && !isSubmitSuccessful);
+  useEffect(() => {
+    if (isSubmitSuccessful) goBack();
+  }, [isSubmitSuccessful]);
+}
