@@ -10,7 +10,7 @@ import type { RegionRow } from '@/server/db/schema/catalogue';
 import { readCatalogue } from '@/server/features/catalogue/snapshot';
 import { roadCoverage } from '@/server/features/roads/coverage';
 import { currentNetwork } from '@/server/features/roads/service';
-import { triggerOf } from '@/server/features/tours/legClips';
+import { triggerOf } from '@/core/tours/clipPlace';
 import { STARTER_CONTENT_DIR } from '@/server/paths';
 
 import { serverForFile } from './support/sharedServer';
