@@ -13,17 +13,21 @@ import { serverAddress } from '@/services/serverAddress';
 const FILL = { position: 'absolute', inset: 0 } as const;
 
 export function MapCanvas(props: MapCanvasProps) {
-  const { label, interactive = true, traveller, insets, style } = props;
+  const { label, interactive = true, selectedPinId, traveller, insets, style } = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<LiveMap>();
   const [hasFailed, setHasFailed] = useState(false);
+  // A screen under another has no size. Its map loads, and moves, only once it is seen.
+  const [isShown, setIsShown] = useState(false);
+  const [wasShown, setWasShown] = useState(false);
+  if (isShown && !wasShown) setWasShown(true);
   const onPress = useEffectEvent((pinId?: string) =>
     pinId === undefined ? props.onPress?.() : props.onPinPress?.(pinId),
   );
 
   useEffect(() => {
     const element = container.current;
-    if (!element) return;
+    if (!element || !wasShown) return;
     const life = new AbortController();
     const { signal } = life;
     const options = { container: element, origin: serverAddress, interactive, signal };
@@ -32,12 +36,18 @@ export function MapCanvas(props: MapCanvasProps) {
       // No WebGL, or offline before the map's code was ever fetched.
       .then(setMap, () => setHasFailed(!signal.aborted));
     return () => life.abort();
-  }, [interactive]);
+  }, [interactive, wasShown]);
 
   useEffect(() => map?.describe(label), [map, label]);
-  useMapFocus(map?.focus, props);
+  useMapFocus(isShown ? map?.focus : undefined, props);
 
-  const { loose, stops, selected } = useSplitPins(props.pins, props.selectedPinId);
+  const reveal = useEffectEvent((pinId: string | undefined, covered: number) => {
+    const pin = props.pins?.find(({ id }) => id === pinId);
+    if (pin && interactive && isShown) map?.reveal(pin, covered);
+  });
+  useEffect(() => reveal(selectedPinId, insets?.bottom ?? 0), [selectedPinId, insets?.bottom]);
+
+  const { loose, stops, selected } = useSplitPins(props.pins, selectedPinId);
   const travellers = useMemo(() => (traveller ? [traveller] : []), [traveller]);
   useOverlay(map, 'pins', overlayData.pins, loose);
   useOverlay(map, 'stops', overlayData.stops, stops);
@@ -50,7 +60,10 @@ export function MapCanvas(props: MapCanvasProps) {
 
   if (hasFailed) return <SketchMap {...props} />;
   return (
-    <MapFrame style={style}>
+    <MapFrame
+      style={style}
+      onLayout={({ nativeEvent }) => setIsShown(nativeEvent.layout.height > 0)}
+    >
       <div ref={container} style={FILL} />
       <MapCredit bottom={insets?.bottom} />
     </MapFrame>

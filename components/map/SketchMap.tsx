@@ -5,6 +5,7 @@ import { Image, Pressable, StyleSheet } from 'react-native';
 import { indexPins } from '@/components/map/clusters';
 import { MapDisc } from '@/components/map/MapDisc';
 import { MapFrame } from '@/components/map/MapFrame';
+import { focusPadding } from '@/components/map/mapLook';
 import type { MapCanvasProps } from '@/components/map/mapTypes';
 import { pinImage } from '@/components/map/pinImages';
 import { fitProjection } from '@/components/map/sketchProjection';
@@ -24,7 +25,11 @@ export function SketchMap(props: MapCanvasProps) {
   const [closer, setCloser] = useState<{ box: Box; focus: string }>();
   const focus = `${props.focus.join()} ${props.focusKey}`;
   const isCloser = closer?.focus === focus;
-  const projection = fitProjection(atLeast(isCloser ? closer.box : props.focus), frame, insets);
+  const projection = fitProjection(
+    atLeast(isCloser ? closer.box : props.focus),
+    frame,
+    focusPadding(frame.height, insets),
+  );
 
   const { loose, stops, selected } = useSplitPins(props.pins, selectedPinId);
   const markersIn = useMemo(() => indexPins(loose), [loose]);

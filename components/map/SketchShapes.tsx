@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { AREA_STRENGTH, CIRCLE_STRENGTH, ROUTE_WIDTH } from '@/components/map/mapLook';
+import { areaLook, CIRCLE_STRENGTH, ROUTE_WIDTH } from '@/components/map/mapLook';
 import type { MapCanvasProps } from '@/components/map/mapTypes';
-import type { Projection } from '@/components/map/sketchProjection';
+import { tracePath, type Projection } from '@/components/map/sketchProjection';
 import { colors } from '@/constants/theme';
 import type { Position } from '@/core/geo/distance';
 import { boxesOverlap, boxOfOutline, polygonsOf } from '@/core/maps/box';
@@ -14,24 +14,21 @@ type SketchShapesProps = Pick<MapCanvasProps, 'areas' | 'circles' | 'routes'> & 
 
 export function SketchShapes({ areas, circles, routes, projection }: SketchShapesProps) {
   const { place, view, pointsPerMetre } = projection;
-  const trace = (path: readonly Position[]) =>
-    path
-      .map(place)
-      .map(({ x, y }, index) => `${index ? 'L' : 'M'}${x.toFixed(1)} ${y.toFixed(1)}`)
-      .join('');
+  const trace = (path: readonly Position[]) => tracePath(path.map(place));
 
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill} pointerEvents="none">
       {areas
         ?.filter(({ outline }) => boxesOverlap(boxOfOutline(outline), view))
-        .map(({ id, outline, tone = 'brand', strength = AREA_STRENGTH }) => (
+        .map((area) => ({ ...area, ...areaLook(area) }))
+        .map(({ id, outline, fill, edge, strength }) => (
           <Path
             key={id}
             d={polygonsOf(outline).flat().map(trace).join('')}
-            fill={colors[tone]}
+            fill={fill}
             fillRule="evenodd"
             fillOpacity={strength}
-            stroke={colors[tone]}
+            stroke={edge}
             strokeOpacity={0.45}
           />
         ))}

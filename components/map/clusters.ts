@@ -23,7 +23,7 @@ export function indexPins(pins: readonly MapPin[]) {
   /** What to draw in `view`, on a map `width` points wide: never more than `MAX_MARKERS`. */
   return function markersIn(view: Box, width: number) {
     let zoom = Math.floor(Math.log2(((360 / (view[2] - view[0])) * width) / TILE_POINTS));
-    zoom = Math.min(zoom, CLUSTERING.maxZoom + 1);
+    zoom = Math.max(0, Math.min(zoom, CLUSTERING.maxZoom + 1));
     let features = index.getClusters(view, zoom);
     while (features.length > MAX_MARKERS && zoom > 0) features = index.getClusters(view, --zoom);
 

@@ -1,5 +1,3 @@
-import { focusPadding } from '@/components/map/mapLook';
-import type { MapInsets } from '@/components/map/mapTypes';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, type Position } from '@/core/geo/distance';
 import { centreOf, type Box } from '@/core/maps/box';
 
@@ -9,9 +7,8 @@ export type Projection = ReturnType<typeof fitProjection>;
 export function fitProjection(
   box: Box,
   { width, height }: { width: number; height: number },
-  insets?: MapInsets,
+  { top, bottom, left, right }: Record<'top' | 'bottom' | 'left' | 'right', number>,
 ) {
-  const { top, bottom, left, right } = focusPadding(insets);
   const centre = centreOf(box);
   const shrink = Math.cos(centre.lat * RADIANS_PER_DEGREE);
   const perLat = Math.min(
@@ -34,4 +31,11 @@ export function fitProjection(
       y: middle.y - (lat - centre.lat) * perLat,
     }),
   };
+}
+
+/** Points as an SVG path. */
+export function tracePath(points: { x: number; y: number }[]): string {
+  return points
+    .map(({ x, y }, index) => `${index ? 'L' : 'M'}${x.toFixed(1)} ${y.toFixed(1)}`)
+    .join('');
 }

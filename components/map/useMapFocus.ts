@@ -5,16 +5,19 @@ import { atLeast, type Box } from '@/core/maps/box';
 
 type MoveCamera = (box: Box, insets: MapInsets | undefined, animated: boolean) => void;
 
-/** Moves the camera when the focus changes, and leaves it to the traveller in between. */
+/** Moves the camera when the focus changes, and leaves it to the traveller in between. Pass no
+ * `move` while the map has no size. */
 export function useMapFocus(
   move: MoveCamera | undefined,
   { focus, focusKey, insets }: Pick<MapCanvasProps, 'focus' | 'focusKey' | 'insets'>,
 ): void {
-  const hasMoved = useRef(false);
-  const moveNow = useEffectEvent(() => {
-    move?.(atLeast(focus), insets, hasMoved.current);
-    hasMoved.current = move !== undefined;
+  const reached = useRef<string>(undefined);
+  const moveTo = useEffectEvent((target: string) => {
+    if (!move || target === reached.current) return;
+    move(atLeast(focus), insets, reached.current !== undefined);
+    reached.current = target;
   });
-  const target = `${focus.join()} ${focusKey} ${move !== undefined}`;
-  useEffect(() => moveNow(), [target]);
+  const target = `${focus.join()} ${focusKey}`;
+  const canMove = move !== undefined;
+  useEffect(() => moveTo(target), [target, canMove]);
 }

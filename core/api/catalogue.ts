@@ -64,20 +64,7 @@ const wineryRecord = z.object({
 const region = regionRecord.extend(regionTally.shape);
 const winery = wineryRecord.extend({ narrated: z.boolean() });
 
-const story = narrationClip
-  .pick({
-    id: true,
-    title: true,
-    topic: true,
-    durationS: true,
-    narratorName: true,
-    narratorRole: true,
-  })
-  .extend({
-    /** Both are null where the story needs a membership that this user lacks. */
-    audioUrl: z.string().nullable(),
-    transcript: z.string().nullable(),
-  });
+const lockedStory = narrationClip.pick({ id: true, title: true, topic: true, durationS: true });
 
 const catalogueChanges = z.object({
   /** Pass it as `since` next time. */
@@ -107,7 +94,7 @@ export type RegionTally = z.infer<typeof regionTally>;
 export type Region = z.infer<typeof region>;
 export type WineryRecord = z.infer<typeof wineryRecord>;
 export type Winery = z.infer<typeof winery>;
-export type Story = z.infer<typeof story>;
+export type LockedStory = z.infer<typeof lockedStory>;
 export type CatalogueChanges = z.infer<typeof catalogueChanges>;
 export type ProblemReport = z.infer<typeof problemReport>;
 
@@ -144,7 +131,12 @@ export const getWinery = endpoint({
   summary: 'A winery with its stories and check-in count',
   access: 'user',
   params: byCatalogueId,
-  answer: winery.extend({ stories: z.array(story), checkInCount: z.number() }),
+  answer: winery.extend({
+    stories: z.array(narrationClip),
+    /** Those that need a membership that this user lacks. */
+    lockedStories: z.array(lockedStory),
+    checkInCount: z.number(),
+  }),
 });
 
 export const getSuggestedTour = endpoint({

@@ -8,13 +8,14 @@ export const MAP_CREDIT = '© OpenStreetMap contributors · OpenMapTiles · Natu
 
 /** A printed touring map in the app's tones. */
 export const mapColors = {
-  land: '#F1E9D4',
-  water: '#BDD3CE',
-  vineyard: '#DAE0B8',
+  land: '#F3ECD9',
+  water: '#B4D0D0',
+  vineyard: '#CBD7A3',
+  wineCountry: '#9DB560',
   lane: '#FFFDF6',
-  laneEdge: '#D6CBB0',
+  laneEdge: '#BDB294',
   highway: '#F3D48B',
-  highwayEdge: '#CDAE68',
+  highwayEdge: '#C29E52',
 } as const;
 
 // The browser draws labels from its own fonts. MapLibre reads the weight from the first name.
@@ -26,7 +27,8 @@ export const LABEL_FONT = {
 };
 export const LABEL_HALO = { 'text-halo-color': palette.page, 'text-halo-width': 1.5 };
 
-/** Put what lies on the ground, such as areas and routes, before this layer. */
+/** Fills go before the first of these layers, and lines before the second. */
+export const FIRST_DETAIL_LAYER = 'vineyards';
 export const FIRST_LABEL_LAYER = 'hamlets';
 
 /** The router's classes run from 0, a motorway, to 7, a service road. */
@@ -48,7 +50,7 @@ function roadLayers(part: 'edge' | 'surface'): LayerSpecification[] {
   const rim = part === 'edge' ? 1.3 : 0;
   return ROAD_GROUPS.map(({ id, classes, minzoom, weight }) => {
     const kind = id === 'highways' ? 'highway' : 'lane';
-    const widths = [8, 0.5 * weight + rim / 2, 12, 2.6 * weight + rim, 17, 14 * weight + rim];
+    const widths = [8, weight + rim / 2, 12, 3.4 * weight + rim, 17, 14 * weight + rim];
     return {
       ...ROADS,
       id: `${id}-${part}`,
@@ -122,12 +124,12 @@ export function baseMapStyle(origin: string): StyleSpecification {
         source: 'coast',
         'source-layer': 'sites',
         minzoom: TILE_ZOOMS.roads.minzoom,
-        paint: { 'circle-color': mapColors.land, 'circle-radius': groundWidth(450) },
+        paint: { 'circle-color': mapColors.land, 'circle-radius': groundWidth(600) },
       },
       {
         ...ROADS,
         id: 'roadside',
-        paint: { 'line-color': mapColors.land, 'line-width': groundWidth(700) },
+        paint: { 'line-color': mapColors.land, 'line-width': groundWidth(1100) },
       },
       fill('scenery', 'surveyed', mapColors.land),
       fill('scenery', 'vineyards', mapColors.vineyard),

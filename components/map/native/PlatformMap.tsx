@@ -1,10 +1,10 @@
-import { useMemo, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import MapView, { Marker, type MapPressEvent } from 'react-native-maps';
 
 import { indexPins } from '@/components/map/clusters';
 import { MapFrame } from '@/components/map/MapFrame';
-import { focusPadding } from '@/components/map/mapLook';
+import { focusPadding, PIN_CLEARANCE } from '@/components/map/mapLook';
 import type { MapCanvasProps, MapInsets, MapPin } from '@/components/map/mapTypes';
 import { fromViewport, toLatLng, toViewport } from '@/components/map/native/coordinates';
 import { DiscMarker } from '@/components/map/native/DiscMarker';
@@ -12,7 +12,7 @@ import { Areas, CircleShape, RouteShape } from '@/components/map/native/Shapes';
 import { pinImage } from '@/components/map/pinImages';
 import { useMapFocus } from '@/components/map/useMapFocus';
 import { useSplitPins } from '@/components/map/useSplitPins';
-import { atLeast, type Box } from '@/core/maps/box';
+import { atLeast, centreOf, type Box } from '@/core/maps/box';
 import { PIN_SIZE, SELECTED_PIN_SCALE } from '@/core/maps/pinShape';
 import { mapColors } from '@/core/maps/style';
 
@@ -26,22 +26,35 @@ const GOOGLE_STYLE = [
 export function PlatformMap(props: MapCanvasProps & { provider: 'google' | undefined }) {
   const { label, provider, interactive = true, selectedPinId, traveller, insets } = props;
   const map = useRef<MapView>(null);
-  const { width } = useWindowDimensions();
+  const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
   const [firstView] = useState(() => atLeast(props.focus));
   const [view, setView] = useState(firstView);
   const [isReady, setIsReady] = useState(false);
-  const [isLaidOut, setIsLaidOut] = useState(false);
 
   function moveTo([west, south, east, north]: Box, covered?: MapInsets, animated = true) {
     const corners = [toLatLng({ lat: south, lng: west }), toLatLng({ lat: north, lng: east })];
-    map.current?.fitToCoordinates(corners, { edgePadding: focusPadding(covered), animated });
+    map.current?.fitToCoordinates(corners, {
+      edgePadding: focusPadding(height, covered),
+      animated,
+    });
   }
   // Android throws if a map with no size is asked to fit anything.
-  useMapFocus(isReady && isLaidOut ? moveTo : undefined, props);
+  useMapFocus(isReady && height > 0 ? moveTo : undefined, props);
 
   const { loose, stops, selected } = useSplitPins(props.pins, selectedPinId);
   const markersIn = useMemo(() => indexPins(loose), [loose]);
   const { pins, clusters } = useMemo(() => markersIn(view, width), [markersIn, view, width]);
+
+  const reveal = useEffectEvent((pinId: string | undefined, covered: number) => {
+    const pin = props.pins?.find(({ id }) => id === pinId);
+    if (!pin || !interactive || height === 0) return;
+    const [, south, , north] = view;
+    const hiddenBy = south + ((north - south) * (covered + PIN_CLEARANCE)) / height - pin.lat;
+    const { lat, lng } = centreOf(view);
+    if (hiddenBy > 0)
+      map.current?.animateCamera({ center: toLatLng({ lat: lat - hiddenBy, lng }) });
+  });
+  useEffect(() => reveal(selectedPinId, insets?.bottom ?? 0), [selectedPinId, insets?.bottom]);
 
   function handlePress({ nativeEvent }: MapPressEvent) {
     if (nativeEvent.action !== 'marker-press') props.onPress?.();
@@ -49,14 +62,14 @@ export function PlatformMap(props: MapCanvasProps & { provider: 'google' | undef
 
   function pinMarker(pin: MapPin) {
     const isSelected = pin.id === selectedPinId;
-    const height = PIN_SIZE.height * (isSelected ? SELECTED_PIN_SCALE : 1);
+    const pinHeight = PIN_SIZE.height * (isSelected ? SELECTED_PIN_SCALE : 1);
     return (
       <Marker
         key={`${pin.id} ${pin.tone} ${isSelected}`}
         accessibilityLabel={pin.name}
         coordinate={toLatLng(pin)}
         image={pinImage(pin.tone, isSelected)}
-        centerOffset={{ x: 0, y: -height / 2 }}
+        centerOffset={{ x: 0, y: -pinHeight / 2 }}
         zIndex={isSelected ? 2 : 0}
         tracksViewChanges={false}
         stopPropagation
@@ -81,7 +94,7 @@ export function PlatformMap(props: MapCanvasProps & { provider: 'google' | undef
         toolbarEnabled={false}
         moveOnMarkerPress={false}
         showsPointsOfInterests={false}
-        onLayout={() => setIsLaidOut(true)}
+        onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
         onMapReady={() => setIsReady(true)}
         onRegionChangeComplete={(viewport) => setView(fromViewport(viewport))}
         onPress={handlePress}

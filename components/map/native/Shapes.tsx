@@ -1,8 +1,8 @@
 import { memo, useMemo } from 'react';
 import { Circle, Polygon, Polyline } from 'react-native-maps';
 
-import { AREA_STRENGTH, CIRCLE_STRENGTH, ROUTE_WIDTH } from '@/components/map/mapLook';
-import type { MapArea, MapCircle, MapRoute, MapTone } from '@/components/map/mapTypes';
+import { areaLook, CIRCLE_STRENGTH, ROUTE_WIDTH } from '@/components/map/mapLook';
+import type { MapArea, MapCircle, MapRoute } from '@/components/map/mapTypes';
 import { toLatLng } from '@/components/map/native/coordinates';
 import { colors } from '@/constants/theme';
 import { boxesOverlap, boxOfOutline, polygonsOf, type Box } from '@/core/maps/box';
@@ -22,14 +22,15 @@ export function Areas({ areas, view }: { areas: readonly MapArea[]; view: Box })
     .map(({ area }) => <AreaShape key={area.id} {...area} />);
 }
 
-const AreaShape = memo(function AreaShape({ outline, tone = 'brand', strength }: MapArea) {
-  return polygonsOf(outline).map(([shell = [], ...holes], index) => (
+const AreaShape = memo(function AreaShape(area: MapArea) {
+  const { fill, edge, strength } = areaLook(area);
+  return polygonsOf(area.outline).map(([shell = [], ...holes], index) => (
     <Polygon
       key={index}
       coordinates={shell.map(toLatLng)}
       holes={holes.map((hole) => hole.map(toLatLng))}
-      fillColor={tint(tone, strength ?? AREA_STRENGTH)}
-      strokeColor={tint(tone, 0.45)}
+      fillColor={tint(fill, strength)}
+      strokeColor={tint(edge, 0.45)}
     />
   ));
 });
@@ -40,7 +41,7 @@ export const CircleShape = memo(function CircleShape(circle: MapCircle) {
     <Circle
       center={toLatLng(circle)}
       radius={radiusM}
-      fillColor={tint(tone, strength)}
+      fillColor={tint(colors[tone], strength)}
       strokeColor={colors.clear}
     />
   );
@@ -57,7 +58,7 @@ export const RouteShape = memo(function RouteShape({ path, tone = 'wine', dashed
   );
 });
 
-function tint(tone: MapTone, strength: number): string {
+function tint(hexColor: string, strength: number): string {
   const alpha = Math.round(strength * 255).toString(16);
-  return colors[tone] + alpha.padStart(2, '0');
+  return hexColor + alpha.padStart(2, '0');
 }

@@ -3,13 +3,19 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import type { FeatureCollection } from 'geojson';
 import { LngLat, Map as MapLibre, setWorkerUrl, type GeoJSONSource, type Point } from 'maplibre-gl';
 
-import { CAMERA_MS, CLUSTERING, focusPadding } from '@/components/map/mapLook';
+import { CAMERA_MS, CLUSTERING, focusPadding, PIN_CLEARANCE } from '@/components/map/mapLook';
 import type { MapInsets } from '@/components/map/mapTypes';
 import { overlayData, type OverlayName } from '@/components/map/web/overlayData';
-import { GROUND_LAYERS, MARKER_LAYERS, PRESSABLE_LAYERS } from '@/components/map/web/overlayLayers';
+import {
+  AREA_LAYER,
+  GROUND_LAYERS,
+  MARKER_LAYERS,
+  PRESSABLE_LAYERS,
+} from '@/components/map/web/overlayLayers';
+import type { Position } from '@/core/geo/distance';
 import type { Box } from '@/core/maps/box';
 import { MAP_TONES, pinSvg } from '@/core/maps/pinShape';
-import { baseMapStyle, FIRST_LABEL_LAYER } from '@/core/maps/style';
+import { baseMapStyle, FIRST_DETAIL_LAYER, FIRST_LABEL_LAYER } from '@/core/maps/style';
 
 const ZOOMS = { min: -1, max: 17 };
 const FARTHEST_LATITUDE = 75;
@@ -89,9 +95,13 @@ export async function openMap(options: LiveMapOptions) {
     show(name: OverlayName, data: FeatureCollection) {
       void map.getSource<GeoJSONSource>(name)?.setData(data);
     },
+    reveal(place: Position, covered: number) {
+      const hiddenBy = map.project(place).y + PIN_CLEARANCE - (container.clientHeight - covered);
+      if (hiddenBy > 0) map.panBy([0, hiddenBy]);
+    },
     focus(box: Box, insets: MapInsets | undefined, animated: boolean) {
       map.resize().fitBounds(box, {
-        padding: focusPadding(insets),
+        padding: focusPadding(container.clientHeight, insets),
         duration: animated ? CAMERA_MS : 0,
       });
     },
@@ -110,8 +120,9 @@ function styleWithOverlays(origin: string) {
       clusterMinPoints: CLUSTERING.minPoints,
     };
   }
-  const labelsAt = style.layers.findIndex(({ id }) => id === FIRST_LABEL_LAYER);
-  style.layers.splice(labelsAt, 0, ...GROUND_LAYERS);
+  const placeOf = (layerId: string) => style.layers.findIndex(({ id }) => id === layerId);
+  style.layers.splice(placeOf(FIRST_DETAIL_LAYER), 0, AREA_LAYER);
+  style.layers.splice(placeOf(FIRST_LABEL_LAYER), 0, ...GROUND_LAYERS);
   style.layers.push(...MARKER_LAYERS);
   return style;
 }

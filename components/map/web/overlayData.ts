@@ -1,6 +1,6 @@
 import type { FeatureCollection, Geometry } from 'geojson';
 
-import { AREA_STRENGTH, CIRCLE_STRENGTH } from '@/components/map/mapLook';
+import { areaLook, CIRCLE_STRENGTH } from '@/components/map/mapLook';
 import type { MapArea, MapCaption, MapCircle, MapPin, MapRoute } from '@/components/map/mapTypes';
 import { moveBy, type Position } from '@/core/geo/distance';
 import { palette } from '@/core/look/palette';
@@ -40,13 +40,10 @@ export const overlayData = {
     { type: 'LineString', coordinates: path.map(pair) },
     { color: palette[tone], dashed },
   ]),
-  areas: collect(({ outline, tone = 'brand', strength = AREA_STRENGTH }: MapArea) => [
-    outline,
-    { color: palette[tone], strength },
-  ]),
+  areas: collect((area: MapArea) => [area.outline, areaLook(area)]),
   circles: collect((circle: MapCircle) => [
     { type: 'Polygon', coordinates: [ringOf(circle)] },
-    { color: palette[circle.tone ?? 'wine'], strength: circle.strength ?? CIRCLE_STRENGTH },
+    { fill: palette[circle.tone ?? 'wine'], strength: circle.strength ?? CIRCLE_STRENGTH },
   ]),
   captions: collect(({ text, ...place }: MapCaption) => [point(place), { text }]),
   traveller: collect((place: Position) => [point(place), {}]),

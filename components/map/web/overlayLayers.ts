@@ -14,6 +14,7 @@ const pinImage = {
   'icon-image': ['get', 'tone'] as ExpressionSpecification,
   'icon-anchor': 'bottom',
   'icon-allow-overlap': true,
+  'icon-padding': 0,
 } as const;
 
 function names(source: string, minzoom: number, offsetEm: number): LayerSpecification {
@@ -36,20 +37,21 @@ function names(source: string, minzoom: number, offsetEm: number): LayerSpecific
 }
 
 function fill(source: string): LayerSpecification {
-  const paint = { 'fill-color': color, 'fill-opacity': ['get', 'strength'] };
+  const paint = { 'fill-color': ['get', 'fill'], 'fill-opacity': ['get', 'strength'] };
   return { id: source, type: 'fill', source, paint } as LayerSpecification;
 }
 
+export const AREA_LAYER = fill('areas');
+
 /** Drawn over the roads and under the names of towns. */
 export const GROUND_LAYERS: LayerSpecification[] = [
-  fill('areas'),
   {
     id: 'area-edges',
     type: 'line',
     source: 'areas',
     layout: { 'line-join': 'round' },
     paint: {
-      'line-color': color,
+      'line-color': ['get', 'edge'],
       'line-opacity': 0.45,
       'line-width': 1.2,
       'line-dasharray': [3, 2],
@@ -82,7 +84,7 @@ export const GROUND_LAYERS: LayerSpecification[] = [
 
 /** Later layers win the room for their labels. */
 export const MARKER_LAYERS: LayerSpecification[] = [
-  names('pins', 10, 0.15),
+  names('pins', 9, 0.3),
   {
     id: 'captions',
     type: 'symbol',
@@ -132,7 +134,7 @@ export const MARKER_LAYERS: LayerSpecification[] = [
     layout: { 'text-field': ['to-string', ['get', 'number']], ...figure },
     paint: { 'text-color': ['match', ['get', 'tone'], 'gold', palette.text, palette.onBrand] },
   },
-  names('selected', 0, 0.15),
+  names('selected', 0, 0.3),
   {
     id: 'selected',
     type: 'symbol',

@@ -2,6 +2,7 @@ import * as api from '@/core/api/catalogue';
 import { suggestStops } from '@/core/catalogue/suggestion';
 import { mayHear } from '@/core/catalogue/terms';
 import { Refusal } from '@/core/refusal';
+import type { ClipRow } from '@/server/db/schema/catalogue';
 import type { Feature } from '@/server/feature';
 import { changesSince } from '@/server/features/catalogue/changes';
 import {
@@ -41,16 +42,17 @@ export const catalogue: Feature = {
     route(api.getWinery, async (ctx, { params, user }) => {
       const listing = await readListing(ctx);
       const row = releasedWinery(listing.catalogue, params.id);
-      const stories = (listing.clipsByWinery.get(row.id) ?? []).map((clip) =>
-        mayHear(user, clip, listing.catalogue.regions.get(clip.regionId))
-          ? { ...clip, audioUrl: signedLink(ctx, clip.audioKey) }
-          : { ...clip, audioUrl: null, transcript: null },
+      const clips = (listing.clipsByWinery.get(row.id) ?? []).toSorted((a, b) =>
+        a.id.localeCompare(b.id),
       );
+      const isOpen = (clip: ClipRow) =>
+        mayHear(user, clip, listing.catalogue.regions.get(clip.regionId));
       return {
         ...describeWinery(listing, row),
-        stories: stories.sort(
-          (a, b) => Number(!a.audioUrl) - Number(!b.audioUrl) || a.id.localeCompare(b.id),
-        ),
+        stories: clips
+          .filter(isOpen)
+          .map((clip) => ({ ...clip, audioUrl: signedLink(ctx, clip.audioKey) })),
+        lockedStories: clips.filter((clip) => !isOpen(clip)),
         checkInCount: await checkInCount(ctx, row.id),
       };
     }),
