@@ -18,6 +18,8 @@ export type RecordKind = (typeof RECORD_KINDS)[number];
 export const MEGABYTE = 1024 * 1024;
 export const MAX_AUDIO_BYTES = 100 * MEGABYTE;
 
+export const RECORDS_PER_PAGE = 50;
+
 const byKind = z.object({ kind: z.enum(RECORD_KINDS) });
 const recordFilter = z.object({
   q: z.string().max(100).optional(),

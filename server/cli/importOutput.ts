@@ -1,7 +1,10 @@
 import type { FilePlan } from '@/server/features/editorial/contentFolder';
 import { countOutcomes } from '@/server/features/editorial/importFile';
 
-export function importAsJson(files: FilePlan[]) {
+/** `roads` names the extracts that are new or changed. */
+type ImportResult = { files: FilePlan[]; roads: string[] };
+
+export function importAsJson({ files, roads }: ImportResult) {
   const wineries = files
     .filter(({ holds }) => holds === 'wineries')
     .flatMap(({ rows }) => rows)
@@ -18,10 +21,13 @@ export function importAsJson(files: FilePlan[]) {
       })),
     ),
   );
-  return { wineries, problems, counts: countOutcomes(files.flatMap(({ rows }) => rows)) };
+  return { wineries, problems, roads, counts: countOutcomes(files.flatMap(({ rows }) => rows)) };
 }
 
-export function importAsText(files: FilePlan[], { dryRun }: { dryRun?: boolean }): string {
+export function importAsText(
+  { files, roads }: ImportResult,
+  { dryRun }: { dryRun?: boolean },
+): string {
   const lines = files.flatMap(({ file, rows }) => {
     const details = rows.flatMap(({ row, name, outcome, notes, changes }) => {
       const said = [
@@ -35,5 +41,7 @@ export function importAsText(files: FilePlan[], { dryRun }: { dryRun?: boolean }
     const counts = Object.entries(countOutcomes(rows)).map(([outcome, n]) => `${n} ${outcome}`);
     return [...details, `${file}: ${counts.join(', ')}`];
   });
-  return [...lines, ...(dryRun ? ['Dry run: nothing was changed.'] : [])].join('\n');
+  lines.push(...roads.map((name) => `${name}: new roads`));
+  if (dryRun) lines.push('Dry run: nothing was changed.');
+  return lines.join('\n') || 'These roads are already in service.';
 }

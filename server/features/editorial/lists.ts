@@ -1,9 +1,12 @@
-import type { RecordFilter, RecordKind, RecordLine } from '@/core/api/editorialStaff';
+import {
+  RECORDS_PER_PAGE,
+  type RecordFilter,
+  type RecordKind,
+  type RecordLine,
+} from '@/core/api/editorialStaff';
 import { foldText } from '@/core/text/fold';
 import { perCatalogue, type Catalogue } from '@/server/features/catalogue/snapshot';
 import { titleOf, type AnyRow, type Rows } from '@/server/features/editorial/changes';
-
-const PAGE_SIZE = 50;
 
 function tally(keys: (string | null)[]): Map<string | null, number> {
   const counts = new Map<string | null, number>();
@@ -78,7 +81,7 @@ export function recordPage<Kind extends RecordKind>(
   { cursor = '0', ...filter }: RecordFilter & { cursor?: string },
 ) {
   const rows = matchingRecords(catalogue, kind, filter);
-  const end = Number(cursor) + PAGE_SIZE;
+  const end = Number(cursor) + RECORDS_PER_PAGE;
   const items = rows.slice(Number(cursor), end).map((row) => ({
     id: row.id,
     title: titleOf(row),

@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
+import { COUNTRY_CODES, countryName } from '@/core/catalogue/countries';
 import { foldText } from '@/core/text/fold';
 
 const COMMON_WORDS = new Set(
@@ -53,27 +54,20 @@ const startsWith = (long: NameKeys, short: NameKeys) =>
 const isMisspelling = (a: string, b: string, lettersPerTypo: number) =>
   distance(a, b) <= Math.min(MAX_TYPOS, Math.min(a.length, b.length) / lettersPerTypo);
 
-const COUNTRY_CODES = (() => {
-  const english = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
-  const letters = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
-  const codes = letters
-    .flatMap((first) => letters.map((second) => first + second))
-    .filter((code) => english.of(code) && new Intl.Locale(`und-${code}`).region === code);
-  const otherNames = {
-    USA: 'US',
-    'United States of America': 'US',
-    NZL: 'NZ',
-    Aotearoa: 'NZ',
-    AUS: 'AU',
-    ZAF: 'ZA',
-    RSA: 'ZA',
-  };
-  return new Map([
-    ...codes.map((code) => [nameKey(code), code] as const),
-    ...codes.map((code) => [nameKey(english.of(code) ?? code), code] as const),
-    ...Object.entries(otherNames).map(([name, code]) => [nameKey(name), code] as const),
-  ]);
-})();
+const OTHER_COUNTRY_NAMES = {
+  USA: 'US',
+  'United States of America': 'US',
+  NZL: 'NZ',
+  Aotearoa: 'NZ',
+  AUS: 'AU',
+  ZAF: 'ZA',
+  RSA: 'ZA',
+};
+const codesByName = new Map([
+  ...COUNTRY_CODES.map((code) => [nameKey(code), code] as const),
+  ...COUNTRY_CODES.map((code) => [nameKey(countryName(code)), code] as const),
+  ...Object.entries(OTHER_COUNTRY_NAMES).map(([name, code]) => [nameKey(name), code] as const),
+]);
 
 /** From a two-letter code or an English name. */
-export const countryNamed = (text: string) => COUNTRY_CODES.get(nameKey(text));
+export const countryNamed = (text: string) => codesByName.get(nameKey(text));
