@@ -141,10 +141,19 @@ describe('audio', () => {
     expect((await upload(mp3)).audioKey).toMatch(/\.mp3$/);
   });
 
+  test('an MP3 of varying bit rate that states no length is measured frame by frame', async () => {
+    const frames = (count: number, header: string, bytes: number) =>
+      Array.from({ length: count }, () => Buffer.from(header.padEnd(bytes * 2, '0'), 'hex'));
+    // 24 ms a frame: a quiet opening at 32 kbit/s, then 320 kbit/s.
+    const file = Buffer.concat([...frames(20, 'fffb14c0', 96), ...frames(100, 'fffbe4c0', 960)]);
+    expect((await upload(file)).durationS).toBe(3);
+  });
+
   test.each([
     ['text', 'not audio at all'],
     ['an empty file', ''],
     ['silence of no length', toneWav(0)],
+    ['half a WAV', toneWav(4).subarray(0, 16_000)],
     ['half an MP3', mp3.subarray(0, mp3.length / 2)],
     ['an MP3 that turns to zeros', Buffer.concat([mp3.subarray(0, 200), Buffer.alloc(50_000)])],
   ])('%s is refused', async (_, bytes) => {

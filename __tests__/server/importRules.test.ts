@@ -51,6 +51,16 @@ describe('positions', () => {
   });
 });
 
+test.each(['ChÃ¢teau Bleu', 'Cabri\\232re', 'Oak &amp; Ash'])(
+  'the name %s is taken, with a warning',
+  async (name) => {
+    const { rows } = await dryImport(TWO_VALLEYS, csv(`${name},-41.5,173.85`));
+    expect(rows).toMatchObject([
+      { name, outcome: 'new', notes: [expect.stringMatching(/garbled/)] },
+    ]);
+  },
+);
+
 describe('duplicates', () => {
   test('a near-duplicate within a file is rejected; neighbours and namesakes are not', async () => {
     const { outcomes, rows } = await dryImport(

@@ -80,7 +80,7 @@ export const editorial = {
     hours: 'Written like Mo-Fr 10:00-17:00; Sa 11:00-16:00, they also answer “open now”.',
     exclusive:
       'Locks the region’s clips and podcasts. Pins, check-ins and bookings stay open to all.',
-    narratorRole: 'Winemaker, sommelier, local…',
+    narratorRole: 'e.g. Winemaker',
     radius: 'Left empty, the radius is {{drive}} m by car and {{bike}} m by bike.',
     anyRegion: 'Any region',
     noWinery: 'None',

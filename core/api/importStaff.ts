@@ -49,6 +49,8 @@ const importedRow = z.object({
 const importReport = z.object({
   holds: z.enum(['wineries', 'regions']),
   columns: z.array(z.object({ title: z.string(), example: z.string() })),
+  /** Positions come from the file's geometry, and need no column. */
+  hasPoints: z.boolean(),
   mapping: z.partialRecord(importField, z.int()),
   /** What the mapping lacks. While it is set, no row has been read. */
   obstacle: z.string().optional(),

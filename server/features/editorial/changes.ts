@@ -56,6 +56,7 @@ export function changeTo<Kind extends RecordKind>(
 function shown(catalogue: Catalogue, field: string, value: unknown): string {
   const text = String(value ?? '');
   if (field === 'bounds') return `${polygonsOf(value as Outline).flat(2).length} points`;
+  if (field === 'durationS') return `${text} s`;
   if (field === 'regionId') return catalogue.regions.get(text)?.name ?? text;
   if (field === 'wineryId') return catalogue.wineries.get(text)?.name ?? text;
   return text.length > MAX_SHOWN_LENGTH

@@ -19,7 +19,7 @@ import {
   recogniseColumns,
 } from '@/server/features/editorial/reading/columns';
 import { readSheet } from '@/server/features/editorial/reading/readSheet';
-import { unusable, type Sheet } from '@/server/features/editorial/reading/sheet';
+import { hasPoints, unusable, type Sheet } from '@/server/features/editorial/reading/sheet';
 import { saveChanges } from '@/server/features/editorial/saveChanges';
 import type { Upload } from '@/server/http/route';
 
@@ -89,6 +89,7 @@ function reportOn({ sheet, ...source }: ImportSource, rows: ImportedRow[]): Impo
   return {
     ...source,
     columns,
+    hasPoints: hasPoints(sheet),
     counts: countOutcomes(rows),
     toCheck: rows.filter(({ outcome, notes }) => outcome !== 'rejected' && notes.length > 0).length,
     rows: IMPORT_OUTCOMES.flatMap((outcome) =>

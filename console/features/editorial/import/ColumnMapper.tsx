@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { fieldLabel } from '@/console/features/editorial/parts/formats';
 import { IMPORT_FIELDS, type ImportField, type ImportReport } from '@/core/api/importStaff';
 
+const POSITION_FIELDS: ImportField[] = ['lat', 'lng', 'position'];
+
 type ColumnMapperProps = {
   report: ImportReport;
   disabled: boolean;
@@ -11,8 +13,13 @@ type ColumnMapperProps = {
   onMap: (columns: string) => void;
 };
 
-export function ColumnMapper({ report: { columns, mapping }, disabled, onMap }: ColumnMapperProps) {
+export function ColumnMapper({
+  report: { columns, mapping, hasPoints },
+  disabled,
+  onMap,
+}: ColumnMapperProps) {
   const { t } = useTranslation();
+  const fields = IMPORT_FIELDS.filter((field) => !(hasPoints && POSITION_FIELDS.includes(field)));
   const choices = [
     { value: '', label: t('editorial.import.notInFile') },
     ...columns.map(({ title }, index) => ({
@@ -37,7 +44,7 @@ export function ColumnMapper({ report: { columns, mapping }, disabled, onMap }: 
         {t('editorial.import.columnsHint')}
       </Text>
       <SimpleGrid cols={{ base: 2, md: 5, lg: 7 }} spacing="xs">
-        {IMPORT_FIELDS.map((field) => {
+        {fields.map((field) => {
           const example = columns[mapping[field] ?? -1]?.example;
           return (
             <div key={field}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChangeList } from '@/console/features/editorial/parts/History';
 import { IMPORT_OUTCOMES, type ImportOutcome, type ImportReport } from '@/core/api/importStaff';
+import { palette } from '@/core/look/palette';
 
 const COLORS = { new: 'brand', changed: 'gold', unchanged: 'neutral', rejected: 'danger' };
 
@@ -16,7 +17,11 @@ export function DryRun({ report: { counts, rows } }: { report: ImportReport }) {
       <Title order={2} size="h4">
         {t('editorial.import.dryRun')}
       </Title>
-      <Tabs value={outcome} onChange={(picked) => setOutcome(picked as ImportOutcome)}>
+      <Tabs
+        styles={{ tab: { '--tab-hover-color': palette.pressed } }}
+        value={outcome}
+        onChange={(picked) => setOutcome(picked as ImportOutcome)}
+      >
         <Tabs.List grow>
           {IMPORT_OUTCOMES.map((each) => (
             <Tabs.Tab key={each} value={each} color={COLORS[each]}>

@@ -16,7 +16,7 @@ const FIELDS = {
   winery: ['lat', 'lng', 'checkInRadiusM'],
   trigger: ['triggerLat', 'triggerLng', 'triggerRadiusM'],
 } as const;
-const VIEW_RADIUS_M = 1200;
+const VIEW_RADIUS_M = { winery: 450, trigger: 900 };
 
 export function useRegionPlaces() {
   const id: string | null = useWatch({ name: 'regionId' });
@@ -51,7 +51,7 @@ export function PlaceField({ of }: { of: keyof typeof FIELDS }) {
   const regionBox =
     places &&
     (places.wineries.length > 1 ? boxAround(places.wineries) : boxOfOutline(places.bounds));
-  const focus = followed ? boxNear(followed, VIEW_RADIUS_M) : (regionBox ?? WORLD_BOX);
+  const focus = followed ? boxNear(followed, VIEW_RADIUS_M[of]) : (regionBox ?? WORLD_BOX);
 
   function drop(at: Position) {
     setDropped(at);

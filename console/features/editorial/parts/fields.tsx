@@ -32,6 +32,7 @@ export function TextField({ nullable, ...props }: FieldProps & { nullable?: bool
   return (
     <TextInput
       {...input}
+      data-autofocus={['name', 'title'].includes(props.name) || undefined}
       value={value ?? ''}
       onChange={({ target }) => onChange(nullable && !target.value.trim() ? null : target.value)}
     />

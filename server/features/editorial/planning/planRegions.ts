@@ -11,10 +11,10 @@ import {
 } from '@/server/features/editorial/planning/plan';
 import { regionFinder } from '@/server/features/editorial/planning/regionFinder';
 import { stateNamed, titleKey } from '@/server/features/editorial/reading/columns';
-import type { Sheet } from '@/server/features/editorial/reading/sheet';
+import { hasPoints, type Sheet } from '@/server/features/editorial/reading/sheet';
 
-export const holdsRegions = ({ rows }: Sheet) =>
-  rows.some(({ outline }) => outline) && !rows.some(({ point }) => point);
+export const holdsRegions = (sheet: Sheet) =>
+  sheet.rows.some(({ outline }) => outline) && !hasPoints(sheet);
 
 /** A region is known by its country and name. Properties that are left out keep their values. */
 export function planRegions(

@@ -24,6 +24,8 @@ export type UnreadRow = { row: number; name: string; reason: string };
 
 type CellReader = (field: ImportField) => string;
 
+/** What is left of an accent that an earlier program misread, or of a web page. */
+const GARBLED = /\ufffd|[ÃÅÄ][\u00a0-\u00bf]|â€|\\\d{3}|&#?\w+;|<\/\w+>/;
 const detailsForm = wineryForm.omit({ regionId: true, lat: true, lng: true }).partial();
 
 function readPosition({ point }: SheetRow, cell: CellReader): Position | string {
@@ -64,7 +66,7 @@ export function readWineryRow(
   const position = readPosition(source, cell);
   if (typeof position === 'string') return unread(position);
 
-  const notes: string[] = [];
+  const notes = GARBLED.test(name) ? ['The name looks garbled, or holds markup. Check it.'] : [];
   const radius = cell('checkInRadiusM');
   const filled = Object.entries({
     name,

@@ -2,7 +2,7 @@ import { IMPORT_FIELDS, type ColumnMapping, type ImportField } from '@/core/api/
 import { PUBLICATION_STATES } from '@/core/catalogue/terms';
 import { Refusal } from '@/core/refusal';
 import { foldText } from '@/core/text/fold';
-import type { Sheet } from '@/server/features/editorial/reading/sheet';
+import { hasPoints, type Sheet } from '@/server/features/editorial/reading/sheet';
 
 /** Best first. Titles are compared without case, accents, punctuation or a bracketed unit. */
 const TITLES: Record<ImportField, string> = {
@@ -60,7 +60,7 @@ export function parseMapping(columns: string): ColumnMapping {
 
 /** Why no winery can be read with this mapping. */
 export function obstacleTo(sheet: Sheet, mapping: ColumnMapping): string | undefined {
-  const hasPosition = mapping.position !== undefined || sheet.rows.some(({ point }) => point);
+  const hasPosition = mapping.position !== undefined || hasPoints(sheet);
   const missing = [
     mapping.name === undefined && 'name',
     !hasPosition && mapping.lat === undefined && 'latitude',

@@ -8,6 +8,8 @@ export type SheetRow = { row: number; cells: string[]; point?: Position; outline
 /** What a file of any format is read into. */
 export type Sheet = { titles: string[]; hasHeader: boolean; rows: SheetRow[] };
 
+export const hasPoints = ({ rows }: Sheet) => rows.some(({ point }) => point);
+
 export const unusable = (why: string) => new Refusal(422, 'unusableFile', why);
 
 const NO_VALUE = /^(nan|null|none|n\/a|#n\/a|[-–—])$/i;
