@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { followLiveEvents } from '@/services/liveEvents';
 import { refreshReads } from '@/services/queries';
 import { trimSavedAnswers } from '@/services/savedAnswers';
+import { keepDraftsSaved } from '@/stores/draftSync';
 import { refreshLocationAccess } from '@/stores/location';
 import { refreshUser, restoreSession, useSession } from '@/stores/session';
 
@@ -12,6 +13,7 @@ export function useSignedInUpkeep(): void {
   const token = useSession((session) => session.token);
 
   useEffect(() => (token ? followLiveEvents(token) : undefined), [token]);
+  useEffect(() => keepDraftsSaved(), []);
 
   useEffect(() => {
     void trimSavedAnswers();

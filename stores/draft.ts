@@ -10,7 +10,7 @@ import { onAccountLeft } from '@/stores/session';
 /** The tour being built. Its `id` becomes the tour's id on Start. */
 export type Draft = RouteChoice & {
   id: string;
-  /** The day's start as YYYY-MM-DD and HH:mm at the first stop. Unset means now. */
+  /** The day's start as YYYY-MM-DD and HH:mm at the first stop. Unset means now, or the next morning. */
   leaveAt?: { date: string; time: string };
   /** Minutes at each stop, where they differ from the default. */
   stayMinutes: Record<string, number>;

@@ -9,7 +9,7 @@ import { colors, size, space } from '@/constants/theme';
 type SectionProps = {
   title: string;
   action?: { label: string; onPress: () => void };
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 /** A green heading on a gold hairline. */
