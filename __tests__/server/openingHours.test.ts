@@ -12,7 +12,7 @@ import { scheduleFor } from '@/server/features/catalogue/schedule';
 
 const NOW = '2027-01-06T00:00:00.000Z';
 const NZ = 'Pacific/Auckland';
-const { REAL_DATA_DIR } = process.env;
+const REAL_DATA_DIR = process.env.REAL_DATA_DIR;
 
 const inNz = (wall: string) => instantAt(wall.slice(0, 10), wall.slice(11), NZ).toISOString();
 const opening = (hours: string | null, wall: string) =>

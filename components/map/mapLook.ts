@@ -4,7 +4,7 @@ import { PIN_SIZE } from '@/core/maps/pinShape';
 import { mapColors } from '@/core/maps/style';
 
 /** Pins closer than `radius` points fold together, until the map is closer than `maxZoom`. */
-export const CLUSTERING = { radius: 30, maxZoom: 13, minPoints: 3 };
+export const CLUSTERING = { radius: 34, maxZoom: 14 };
 export const CIRCLE_STRENGTH = 0.2;
 export const ROUTE_WIDTH = 4;
 export const STOP_RADIUS = 13;

@@ -1,8 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import { Screen } from '@/components/ui/Screen';
-
-export default function Tab() {
-  const { t } = useTranslation();
-  return <Screen title={t('common.tabs.index')}>{null}</Screen>;
-}
+export { ExploreScreen as default } from '@/components/explore/ExploreScreen';

@@ -5,7 +5,7 @@ import MapView, { Marker, type MapPressEvent } from 'react-native-maps';
 import { indexPins } from '@/components/map/clusters';
 import { MapFrame } from '@/components/map/MapFrame';
 import { focusPadding, PIN_CLEARANCE } from '@/components/map/mapLook';
-import type { MapCanvasProps, MapInsets, MapPin } from '@/components/map/mapTypes';
+import type { MapCanvasProps, MapPin } from '@/components/map/mapTypes';
 import { fromViewport, toLatLng, toViewport } from '@/components/map/native/coordinates';
 import { DiscMarker } from '@/components/map/native/DiscMarker';
 import { Areas, CircleShape, RouteShape } from '@/components/map/native/Shapes';
@@ -24,22 +24,29 @@ const GOOGLE_STYLE = [
 ];
 
 export function PlatformMap(props: MapCanvasProps & { provider: 'google' | undefined }) {
-  const { label, provider, interactive = true, selectedPinId, traveller, insets } = props;
+  const { label, provider, interactive = true, selectedPinId, traveller } = props;
   const map = useRef<MapView>(null);
-  const [{ width, height }, setFrame] = useState({ width: 0, height: 0 });
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
+  // Google's logo must stay in sight. Only padding lifts it, and the map then ends above the padding.
+  const padded = provider === 'google' ? (props.insets?.bottom ?? 0) : 0;
+  const insets = { top: props.insets?.top, bottom: (props.insets?.bottom ?? 0) - padded };
+  const [width, height] = [frame.width, frame.height - padded];
   const [firstView] = useState(() => atLeast(props.focus));
   const [view, setView] = useState(firstView);
   const [isReady, setIsReady] = useState(false);
 
-  function moveTo([west, south, east, north]: Box, covered?: MapInsets, animated = true) {
+  function moveTo([west, south, east, north]: Box, animated = true) {
     const corners = [toLatLng({ lat: south, lng: west }), toLatLng({ lat: north, lng: east })];
     map.current?.fitToCoordinates(corners, {
-      edgePadding: focusPadding(height, covered),
+      edgePadding: focusPadding(height, insets),
       animated,
     });
   }
   // Android throws if a map with no size is asked to fit anything.
-  useMapFocus(isReady && height > 0 ? moveTo : undefined, props);
+  useMapFocus(
+    isReady && height > 0 ? (box, _, animated) => moveTo(box, animated) : undefined,
+    props,
+  );
 
   const { loose, stops, selected } = useSplitPins(props.pins, selectedPinId);
   const markersIn = useMemo(() => indexPins(loose), [loose]);
@@ -47,14 +54,14 @@ export function PlatformMap(props: MapCanvasProps & { provider: 'google' | undef
 
   const reveal = useEffectEvent((pinId: string | undefined, covered: number) => {
     const pin = props.pins?.find(({ id }) => id === pinId);
-    if (!pin || !interactive || height === 0) return;
+    if (!pin || !interactive || height <= 0) return;
     const [, south, , north] = view;
     const hiddenBy = south + ((north - south) * (covered + PIN_CLEARANCE)) / height - pin.lat;
     const { lat, lng } = centreOf(view);
     if (hiddenBy > 0)
       map.current?.animateCamera({ center: toLatLng({ lat: lat - hiddenBy, lng }) });
   });
-  useEffect(() => reveal(selectedPinId, insets?.bottom ?? 0), [selectedPinId, insets?.bottom]);
+  useEffect(() => reveal(selectedPinId, insets.bottom), [selectedPinId, insets.bottom, padded]);
 
   function handlePress({ nativeEvent }: MapPressEvent) {
     if (nativeEvent.action !== 'marker-press') props.onPress?.();
@@ -88,7 +95,8 @@ export function PlatformMap(props: MapCanvasProps & { provider: 'google' | undef
         customMapStyle={GOOGLE_STYLE}
         userInterfaceStyle="light"
         initialRegion={toViewport(firstView)}
-        legalLabelInsets={{ top: 0, right: 0, left: 0, bottom: insets?.bottom ?? 0 }}
+        legalLabelInsets={{ top: 0, right: 0, left: 0, bottom: insets.bottom }}
+        mapPadding={{ top: 0, right: 0, left: 0, bottom: padded }}
         rotateEnabled={false}
         pitchEnabled={false}
         toolbarEnabled={false}
@@ -112,7 +120,7 @@ export function PlatformMap(props: MapCanvasProps & { provider: 'google' | undef
             key={cluster.key}
             at={cluster}
             figure={cluster.count}
-            onPress={() => moveTo(atLeast(cluster.box()), insets)}
+            onPress={() => moveTo(atLeast(cluster.box()))}
           />
         ))}
         {stops.map((stop) => (

@@ -117,7 +117,6 @@ function styleWithOverlays(origin: string) {
       cluster: name === 'pins',
       clusterRadius: CLUSTERING.radius,
       clusterMaxZoom: CLUSTERING.maxZoom,
-      clusterMinPoints: CLUSTERING.minPoints,
     };
   }
   const placeOf = (layerId: string) => style.layers.findIndex(({ id }) => id === layerId);

@@ -108,7 +108,7 @@ export const MARKER_LAYERS: LayerSpecification[] = [
     filter: isCluster,
     paint: {
       'circle-color': palette.wine,
-      'circle-radius': ['step', ['get', 'point_count'], 14, 10, 17, 100, 20, 1000, 23],
+      'circle-radius': ['step', ['get', 'point_count'], 13, 10, 15, 100, 17, 1000, 19],
       ...rim,
     },
   },

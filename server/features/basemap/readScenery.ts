@@ -9,20 +9,19 @@ const SETTLEMENTS = new Set(['city', 'town', 'village', 'suburb', 'hamlet']);
 const WATERWAYS = new Set(['river', 'canal', 'stream']);
 
 type Scenery = Record<'places' | 'rivers' | 'water' | 'vineyards', Feature[]>;
-type Area = { layer: 'water' | 'vineyards'; outer: number[]; inner: number[] };
+type Area = { layer: 'water' | 'vineyards'; outer: number[]; inner: number[]; isSea: boolean };
 
 /** The towns, water and vineyards of an extract. Two passes, so that only their nodes are held. */
-export async function readScenery(path: string): Promise<{ layers: Scenery; hasSea: boolean }> {
+export async function readScenery(path: string): Promise<{ layers: Scenery; shore: Position[] }> {
   const layers: Scenery = { places: [], rivers: [], water: [], vineyards: [] };
   const ways = new Map<number, number[]>();
   const rivers: number[] = [];
   const areas: Area[] = [];
-  let hasSea = false;
 
   await eachElement(path, (element) => {
     const { id, tags = {} } = element;
     const layer = areaLayer(tags);
-    hasSea ||= tags.water === 'sea';
+    const isSea = tags.water === 'sea';
     if (element.type === 'node' && tags.name && SETTLEMENTS.has(tags.place ?? '')) {
       const coordinates = [element.lon, element.lat];
       layers.places.push(
@@ -31,11 +30,11 @@ export async function readScenery(path: string): Promise<{ layers: Scenery; hasS
     } else if (element.type === 'way' && !tags.highway && !tags.building) {
       ways.set(id, element.refs);
       if (WATERWAYS.has(tags.waterway ?? '')) rivers.push(id);
-      else if (layer) areas.push({ layer, outer: [id], inner: [] });
+      else if (layer) areas.push({ layer, outer: [id], inner: [], isSea });
     } else if (element.type === 'relation' && layer) {
       const withRole = (role: string) =>
         element.members.filter((at) => at.type === 'way' && at.role === role).map(({ ref }) => ref);
-      areas.push({ layer, outer: withRole('outer'), inner: withRole('inner') });
+      areas.push({ layer, outer: withRole('outer'), inner: withRole('inner'), isSea });
     }
   });
 
@@ -62,7 +61,8 @@ export async function readScenery(path: string): Promise<{ layers: Scenery; hasS
       layers[layer].push(shape({ type: 'Polygon', coordinates: [shell, ...own].map(pairs) }));
     }
   }
-  return { layers, hasSea };
+  const seaWays = areas.flatMap(({ isSea, outer, inner }) => (isSea ? [...outer, ...inner] : []));
+  return { layers, shore: pathOf(seaWays.flatMap(nodesOf)) };
 }
 
 function areaLayer({ natural, landuse }: Tags): Area['layer'] | undefined {

@@ -1,5 +1,5 @@
 // Phones draw pins fastest from images. After changing their shape or colours, run:
-// npx tsx scripts/render-map-pins.mts
+// npx tsx scripts/render-map-pins.ts
 import sharp from 'sharp';
 
 import { MAP_TONES, pinSvg, SELECTED_PIN_SCALE } from '@/core/maps/pinShape';

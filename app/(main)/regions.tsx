@@ -1,0 +1,1 @@
+export { RegionBrowser as default } from '@/components/catalogue/RegionBrowser';

@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+
+import type { MapPin } from '@/components/map/mapTypes';
+import type { Winery } from '@/core/api/catalogue';
+import { boxOfRegion } from '@/core/catalogue/featured';
+import { centreOf } from '@/core/maps/box';
+import { useCatalogue } from '@/hooks/useCatalogue';
+import { useDraft } from '@/stores/draft';
+
+/** Pins for `wineries`, gold once visited; the draft's stops, whatever the filters; and the regions. */
+export function useExploreOverlays(wineries: Winery[], regionId: string | undefined) {
+  const catalogue = useCatalogue();
+  const stopIds = useDraft((draft) => draft.stopIds);
+
+  const pins = useMemo(() => {
+    const loose = wineries
+      .filter(({ id }) => !stopIds.includes(id))
+      .map(({ id, name, lat, lng }): MapPin => ({
+        id,
+        name,
+        lat,
+        lng,
+      }));
+    const stops = stopIds.flatMap((id, index) => {
+      const winery = catalogue.wineryById.get(id);
+      return winery ? [{ ...winery, number: index + 1, tone: 'brand' as const }] : [];
+    });
+    return [...loose, ...stops];
+  }, [catalogue, wineries, stopIds]);
+
+  const regionShapes = useMemo(() => {
+    const regions = catalogue.regions.filter(({ id }) => !regionId || id === regionId);
+    return {
+      areas: regions.map(({ id, bounds }) => ({ id, outline: bounds })),
+      captions: regions.map((region) => ({
+        id: region.id,
+        text: region.name,
+        ...centreOf(boxOfRegion(catalogue, region)),
+      })),
+    };
+  }, [catalogue, regionId]);
+
+  return { pins, ...regionShapes };
+}
