@@ -7,7 +7,7 @@ import { STARTER_CONTENT_DIR } from '@/server/paths';
 
 import { catalogueOf, dryImport } from './support/dryImport';
 
-const { REAL_DATA_DIR = '' } = process.env;
+const REAL_DATA_DIR = process.env.REAL_DATA_DIR ?? '';
 const real = (path: string) => readFileSync(join(REAL_DATA_DIR, path));
 const starter = (name: string) => readFileSync(join(STARTER_CONTENT_DIR, name));
 

@@ -90,6 +90,24 @@ describe('duplicates', () => {
     expect((await dryImport(STOCKED, csv('Shared Shed,-41.5,173.85'))).outcomes).toEqual(['new']);
   });
 
+  test('a namesake far across the region is added, with a note', async () => {
+    const { rows } = await dryImport(STOCKED, csv('Stony Rise Vineyard,-41.7,174.1'));
+    expect(rows).toMatchObject([
+      { outcome: 'new', notes: [expect.stringMatching(/another winery/)] },
+    ]);
+  });
+
+  test('an archived winery is not brought back by a list that still names it', async () => {
+    const { after } = await dryImport(
+      TWO_VALLEYS,
+      'name,lat,lng,status\nShut,-41.5,173.8,archived',
+    );
+    const { rows } = await dryImport(after, csv('Shut,-41.5,173.8'));
+    expect(rows).toMatchObject([
+      { outcome: 'unchanged', notes: [expect.stringMatching(/archived/)] },
+    ]);
+  });
+
   test('an id renames and moves a winery', async () => {
     const file = 'id,name,lat,lng\nnz-wairau-stony-rise-vineyard,High Terrace,-41.6,174';
     expect((await dryImport(STOCKED, file)).wineries).toMatchObject([

@@ -1,21 +1,9 @@
+import { IMPORT_FIELDS } from '@/core/api/importStaff';
 import type { Catalogue } from '@/server/features/catalogue/snapshot';
 import { matchingRecords } from '@/server/features/editorial/lists';
 import { toCsv } from '@/server/http/download';
 
-const WINERY_COLUMNS = [
-  'name',
-  'country',
-  'region',
-  'lat',
-  'lng',
-  'hours',
-  'website',
-  'address',
-  'summary',
-  'checkInRadiusM',
-  'status',
-  'id',
-];
+const WINERY_COLUMNS = IMPORT_FIELDS.filter((field) => field !== 'position');
 
 export function wineriesAsCsv(catalogue: Catalogue, regionId?: string): string {
   const rows = matchingRecords(catalogue, 'wineries', { regionId }).map((winery) => {

@@ -3,7 +3,7 @@ import { DEFAULT_CHECK_IN_RADIUS_M } from '@/core/catalogue/terms';
 import type { Catalogue } from '@/server/features/catalogue/snapshot';
 import { changeTo, idMaker, slugOf, UNSAVED } from '@/server/features/editorial/changes';
 import { matchWineries } from '@/server/features/editorial/planning/matchWineries';
-import { countryNamed } from '@/server/features/editorial/planning/names';
+import { countryNamed, nameKey } from '@/server/features/editorial/planning/names';
 import { placeWinery } from '@/server/features/editorial/planning/placeWinery';
 import {
   rejectedRow,
@@ -53,13 +53,26 @@ export function planWineries(
   const keptUnder = (id: string) =>
     keepIds?.has(id) && !claimedIds.has(id) ? catalogue.wineries.get(id) : undefined;
 
+  const unclaimedNames = new Set(
+    [...catalogue.wineries.values()]
+      .filter(({ id }) => !claimedIds.has(id))
+      .map(({ regionId, name }) => `${regionId} ${nameKey(name)}`),
+  );
+
   for (const candidate of candidates) {
     const { row, name, position, details, isNamed } = candidate;
     const { isDuplicate, keepsName, note, ...match } = matches.get(candidate) ?? {};
     const stored = match.stored ?? keptUnder(slugOf(candidate.region.id, name));
     const keptRegion = !isNamed && stored && catalogue.regions.get(stored.regionId);
     const region = keptRegion || candidate.region;
-    const notes = note ? [...candidate.notes, note] : candidate.notes;
+    const hasNamesake = !stored && !note && unclaimedNames.has(`${region.id} ${nameKey(name)}`);
+    const notes = [
+      ...candidate.notes,
+      note,
+      hasNamesake &&
+        `${region.name} has another winery of this name. To move that one instead, give its id.`,
+      stored?.status === 'archived' && !details.status && 'This winery is archived, and stays so.',
+    ].filter((text) => typeof text === 'string');
     const planned = { row, name, position, region: region.name, country: region.country, notes };
     if (isDuplicate) {
       plan.rows.push({ ...planned, outcome: 'rejected', changes: [] });
