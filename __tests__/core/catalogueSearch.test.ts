@@ -3,9 +3,11 @@ import { expect, test } from 'vitest';
 
 import type { RegionRecord, WineryRecord } from '@/core/api/catalogue';
 import { indexCatalogue } from '@/core/catalogue/copy';
+import { boxOfRegion, featuredRegion } from '@/core/catalogue/featured';
 import { searchRegions, searchWineries, shortlist } from '@/core/catalogue/search';
 import { SUGGESTED_STOPS, suggestStops } from '@/core/catalogue/suggestion';
 import { moveBy } from '@/core/geo/distance';
+import { boxAround } from '@/core/maps/box';
 
 import { EVERY_DAY_TEN_TO_FIVE, regionRecord, wineryRecord } from '../support/catalogueRecords';
 
@@ -103,4 +105,35 @@ test('a suggested tour repeats no stop, and needs two', () => {
       );
     }),
   );
+});
+
+test('Explore opens near the traveller, else at home, and never on stories they cannot hear', () => {
+  const tally = { wineryCount: 2, narratedCount: 2, routableCount: 2, roads: 'full' } as const;
+  const cape = { lat: -33.9, lng: 18.8 };
+  const index = indexCatalogue({
+    regions: [{}, { id: 'cape', country: 'ZA' }, { id: 'club', exclusive: true }].map(regionRecord),
+    wineries: ['A', 'B'].map((name) => wineryRecord({ name, regionId: 'cape', ...cape })),
+    tallies: {
+      regions: {
+        valley: { ...tally, audioMinutes: 9 },
+        cape: { ...tally, audioMinutes: 5 },
+        club: { ...tally, audioMinutes: 20 },
+      },
+      narratedIds: [],
+    },
+  });
+  const visitor = { homeCountry: 'FR', membership: 'free' } as const;
+  expect(featuredRegion(index, visitor)?.id).toBe('valley');
+  expect(featuredRegion(index, { ...visitor, membership: 'member' })?.id).toBe('club');
+  expect(featuredRegion(index, { ...visitor, homeCountry: 'ZA' })?.id).toBe('cape');
+  expect(featuredRegion(index, { ...visitor, homeCountry: 'NZ' }, cape)?.id).toBe('cape');
+});
+
+test('one remote winery does not shrink the map of a busy region', () => {
+  const heart = Array.from({ length: 25 }, (_, at) => ({
+    name: `${at}`,
+    ...moveBy(HERE, at * 200, 0),
+  }));
+  const index = indexOf([...heart, { name: 'Remote', ...moveBy(HERE, 0, 40_000) }]);
+  expect(index.regions.map((region) => boxOfRegion(index, region))).toEqual([boxAround(heart)]);
 });

@@ -25,7 +25,7 @@ import { openDirections } from '@/services/directions';
 import { openLink } from '@/services/links';
 
 const MAP_HEIGHT = 180;
-const MAP_REACH_M = 600;
+const MAP_REACH_M = 1000;
 
 export function WineryPage({ winery, region }: { winery: Winery; region: Region }) {
   const { t } = useTranslation();
@@ -33,6 +33,7 @@ export function WineryPage({ winery, region }: { winery: Winery; region: Region 
   const [isReporting, setIsReporting] = useState(false);
   const { id, name, lat, lng, listed, routable, website } = winery;
   const pins = useMemo(() => [{ id, lat, lng }], [id, lat, lng]);
+  const areas = useMemo(() => [{ id: region.id, outline: region.bounds }], [region]);
 
   return (
     <Screen title={name} footer={listed && routable && <AddToTourButton wineryId={id} />}>
@@ -41,6 +42,7 @@ export function WineryPage({ winery, region }: { winery: Winery; region: Region 
         label={t('explore.winery.mapLabel', { name })}
         focus={boxNear(winery, MAP_REACH_M)}
         pins={pins}
+        areas={areas}
         selectedPinId={id}
       />
       <Column>

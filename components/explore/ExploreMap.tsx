@@ -16,7 +16,7 @@ import { useBottomClearance } from '@/components/ui/clearance';
 import { Inline } from '@/components/ui/Layout';
 import { size, space } from '@/constants/theme';
 import type { Winery } from '@/core/api/catalogue';
-import { boxOfRegion, featuredRegion } from '@/core/catalogue/featured';
+import { boxOfRegion, featuredRegion, isTourable } from '@/core/catalogue/featured';
 import type { Position } from '@/core/geo/distance';
 import { atLeast, boxAround, boxNear, WORLD_BOX, type Box } from '@/core/maps/box';
 import { useCatalogue } from '@/hooks/useCatalogue';
@@ -105,8 +105,9 @@ export function ExploreMap({ wineries, position, onAskPosition }: ExploreMapProp
         focus={located?.after === choice ? located.box : subject}
         focusKey={located?.at}
         insets={{
-          top: size.touch + space.xl,
-          bottom: clearance + Math.max(dockHeight, isPrompting ? PROMPT_HEIGHT : 0),
+          top: 2 * size.touch - space.sm,
+          bottom:
+            clearance + Math.max(dockHeight, isPrompting && isTourable(region) ? PROMPT_HEIGHT : 0),
         }}
         selectedPinId={selectedId}
         traveller={position}

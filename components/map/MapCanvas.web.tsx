@@ -43,7 +43,7 @@ export function MapCanvas(props: MapCanvasProps) {
 
   const reveal = useEffectEvent((pinId: string | undefined, covered: number) => {
     const pin = props.pins?.find(({ id }) => id === pinId);
-    if (pin && interactive && isShown) map?.reveal(pin, covered);
+    if (pin && interactive && isShown) void map?.reveal(pin, covered);
   });
   useEffect(() => reveal(selectedPinId, insets?.bottom ?? 0), [selectedPinId, insets?.bottom]);
 

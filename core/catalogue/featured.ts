@@ -8,15 +8,27 @@ import { MIN_STOPS } from '@/core/tours/rules';
 
 /** A region this near is where the traveller is heading, whatever their home country. */
 const DAY_TRIP_M = 300_000;
+const MANY_WINERIES = 20;
+/** So many times the usual distance from the heart of a region. */
+const FAR_FLUNG = 3;
+
+const median = (values: number[]) => values.sort((a, b) => a - b)[values.length >> 1] ?? 0;
 
 export function isTourable(region: Region): boolean {
   return region.routableCount >= MIN_STOPS;
 }
 
-/** Around its wineries, which often fill only a corner of the outline. */
+/** Around its wineries, which often fill only a corner of the outline, less any far-flung few. */
 export function boxOfRegion({ wineriesByRegion }: CatalogueIndex, region: Region): Box {
   const wineries = wineriesByRegion.get(region.id) ?? [];
-  return wineries.length > 1 ? boxAround(wineries) : boxOfOutline(region.bounds);
+  if (wineries.length < 2) return boxOfOutline(region.bounds);
+  if (wineries.length < MANY_WINERIES) return boxAround(wineries);
+  const heart = {
+    lat: median(wineries.map(({ lat }) => lat)),
+    lng: median(wineries.map(({ lng }) => lng)),
+  };
+  const reachM = FAR_FLUNG * median(wineries.map((winery) => metresBetween(heart, winery)));
+  return boxAround(wineries.filter((winery) => metresBetween(heart, winery) <= reachM));
 }
 
 /** Where Explore opens: a region with stories that this user can tour, near them or at home. */

@@ -33,10 +33,12 @@ export function PlatformMap(props: MapCanvasProps & { provider: 'google' | undef
   const [width, height] = [frame.width, frame.height - padded];
   const [firstView] = useState(() => atLeast(props.focus));
   const [view, setView] = useState(firstView);
+  const isMoving = useRef(false);
   const [isReady, setIsReady] = useState(false);
 
   function moveTo([west, south, east, north]: Box, animated = true) {
     const corners = [toLatLng({ lat: south, lng: west }), toLatLng({ lat: north, lng: east })];
+    isMoving.current = animated;
     map.current?.fitToCoordinates(corners, {
       edgePadding: focusPadding(height, insets),
       animated,
@@ -54,7 +56,7 @@ export function PlatformMap(props: MapCanvasProps & { provider: 'google' | undef
 
   const reveal = useEffectEvent((pinId: string | undefined, covered: number) => {
     const pin = props.pins?.find(({ id }) => id === pinId);
-    if (!pin || !interactive || height <= 0) return;
+    if (!pin || !interactive || height <= 0 || isMoving.current) return;
     const [, south, , north] = view;
     const hiddenBy = south + ((north - south) * (covered + PIN_CLEARANCE)) / height - pin.lat;
     const { lat, lng } = centreOf(view);
@@ -104,7 +106,10 @@ export function PlatformMap(props: MapCanvasProps & { provider: 'google' | undef
         showsPointsOfInterests={false}
         onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
         onMapReady={() => setIsReady(true)}
-        onRegionChangeComplete={(viewport) => setView(fromViewport(viewport))}
+        onRegionChangeComplete={(viewport) => {
+          isMoving.current = false;
+          setView(fromViewport(viewport));
+        }}
         onPress={handlePress}
       >
         {props.areas && <Areas areas={props.areas} view={view} />}

@@ -95,7 +95,9 @@ export async function openMap(options: LiveMapOptions) {
     show(name: OverlayName, data: FeatureCollection) {
       void map.getSource<GeoJSONSource>(name)?.setData(data);
     },
-    reveal(place: Position, covered: number) {
+    async reveal(place: Position, covered: number) {
+      // A move that began now would cut short the one that is under way.
+      while (map.isMoving()) await map.once('moveend');
       const hiddenBy = map.project(place).y + PIN_CLEARANCE - (container.clientHeight - covered);
       if (hiddenBy > 0) map.panBy([0, hiddenBy]);
     },
