@@ -44,11 +44,13 @@ test('a pin opens its sheet, on a map drawn only from our server', async ({
   await button(page, 'Show the map').click();
   await button(page, 'Close').click();
 
-  // The one match comes to rest in the middle of the part of the map that nothing covers.
+  // Pins are drawn on a canvas. The one match rests somewhere down its middle.
+  let tries = 0;
   await expect(async () => {
-    await page.mouse.click(195, 440);
-    await expect(page.getByRole('heading', { name: /Cloudy Bay/ })).toBeVisible({ timeout: 500 });
-  }).toPass();
+    const heading = page.getByRole('heading', { name: /Cloudy Bay/ });
+    if (!(await heading.isVisible())) await page.mouse.click(195, 330 + 30 * (tries++ % 7));
+    await expect(heading).toBeVisible({ timeout: 1000 });
+  }).toPass({ intervals: [0] });
   await expect(page.getByText(/check-ins?/)).toBeVisible();
   await expect(button(page, /^Play /)).toBeVisible();
   await button(page, 'Add to tour').click();

@@ -10,7 +10,7 @@ import { MIN_STOPS } from '@/core/tours/rules';
 const DAY_TRIP_M = 300_000;
 const MANY_WINERIES = 20;
 /** So many times the usual distance from the heart of a region. */
-const FAR_FLUNG = 3;
+const FAR_FLUNG = 4;
 
 const median = (values: number[]) => values.sort((a, b) => a - b)[values.length >> 1] ?? 0;
 
