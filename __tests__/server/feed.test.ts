@@ -9,7 +9,6 @@ import { befriend, blockPerson, unfriend } from '@/core/api/friends';
 import { deleteEntry, saveEntry } from '@/core/api/journal';
 import { found } from '@/core/refusal';
 import { HOUR_MS, isoAfter } from '@/core/time/zones';
-import { badges } from '@/server/db/schema/badges';
 import { feedItems } from '@/server/db/schema/feed';
 
 import { fetchPhoto, makeFriends, upload, writeWine } from './support/journal';
@@ -101,9 +100,9 @@ describe('the feed', () => {
     const people = await Promise.all(Array.from({ length: 40 }, () => server.signIn()));
     const friends = people.slice(2);
     for (const friend of friends) await makeFriends(viewer, friend);
-    const badgeIds = Array.from({ length: 150 }, (_, index) => `paging-${index}`);
-    const rule = { ruleType: 'visitCount', threshold: 999, tier: 'gold' } as const;
-    await server.ctx.db.insert(badges).values(badgeIds.map((id) => ({ id, name: id, ...rule })));
+    const entries = await Promise.all(
+      Array.from({ length: 150 }, () => writeWine(viewer, { shared: true })),
+    );
 
     const actor = fc.oneof(fc.constantFrom(...people), fc.constantFrom(...people.slice(0, 4)));
     const spread = fc.array(fc.tuple(actor, fc.nat(20)), { minLength: 90, maxLength: 150 });
@@ -113,8 +112,8 @@ describe('the feed', () => {
         const rows = posts.map(([{ id: actorId }, hours], index) => ({
           id: randomUUID(),
           actorId,
-          type: 'badge' as const,
-          refId: `paging-${index}`,
+          type: 'journal' as const,
+          refId: found(entries[index], 'Entry').id,
           createdAt: isoAfter(server.ctx.now(), -hours * HOUR_MS),
         }));
         await server.ctx.db.insert(feedItems).values(rows);

@@ -16,7 +16,7 @@ export function searchWords(query = ''): string[] {
 }
 
 /** The winery's name is left out and looked up when searching, because it can change. */
-export function searchableText({ wineName, varietal, note }: Searchable): string {
+export function foldedEntryText({ wineName, varietal, note }: Searchable): string {
   return foldText([wineName, varietal, note].join('\n'));
 }
 
@@ -26,7 +26,7 @@ export function matchesFilter(
   winery: { id: string; regionId: string; name: string } | null,
   { q, rating, regionId, wineryId }: JournalFilter,
 ): boolean {
-  const text = `${searchableText(entry)}\n${foldText(winery?.name ?? '')}`;
+  const text = `${foldedEntryText(entry)}\n${foldText(winery?.name ?? '')}`;
   return (
     entry.rating >= (rating ?? 0) &&
     (regionId === undefined || winery?.regionId === regionId) &&

@@ -11,7 +11,7 @@ export const concierge = {
     partySize: 'Party size',
     window: 'Time of day',
     notes: 'Notes',
-    notesHint: 'Optional: an occasion, access needs, wines you hope to try.',
+    notesHint: 'Optional: an occasion, or access needs.',
     member: 'As a member, you go to the front of the queue.',
     free: 'A person arranges this with the winery and answers here. Members are served first.',
     send: 'Send request',

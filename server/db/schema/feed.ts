@@ -10,12 +10,12 @@ export const feedItems = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     actorId: ownerId(),
     type: text({ enum: POST_TYPES }).notNull(),
-    /** The id of the check-in, the badge or the journal entry. */
-    refId: text().notNull(),
+    /** The id of the check-in, the user's badge or the journal entry. */
+    refId: uuid().notNull(),
     createdAt: instant().notNull(),
   },
   (table) => [
-    unique('feed_items_once').on(table.type, table.refId, table.actorId),
+    unique().on(table.type, table.refId),
     index().on(table.actorId, table.createdAt, table.id),
   ],
 );

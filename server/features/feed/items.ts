@@ -6,7 +6,7 @@ import type { Context } from '@/server/context';
 import type { Db } from '@/server/db/database';
 import { newestFirst } from '@/server/db/paging';
 import { users } from '@/server/db/schema/accounts';
-import { badges } from '@/server/db/schema/badges';
+import { badges, userBadges } from '@/server/db/schema/badges';
 import { checkIns } from '@/server/db/schema/checkIns';
 import { cheers, feedItems } from '@/server/db/schema/feed';
 import { journalEntries } from '@/server/db/schema/journal';
@@ -51,8 +51,7 @@ export async function visibleItem(db: Db, catalogue: Catalogue, viewerId: string
 
 /** A post is joined to its subject only while that is still there and still shared. */
 function selectPosts(db: Db, viewerId: string) {
-  const refOf = (type: PostType) =>
-    sql`case when ${feedItems.type} = ${type} then ${feedItems.refId} end`;
+  const ofType = (type: PostType) => eq(feedItems.type, type);
   const itsCheers = eq(cheers.feedItemId, feedItems.id);
   return db
     .select({
@@ -69,13 +68,15 @@ function selectPosts(db: Db, viewerId: string) {
     .innerJoin(users, eq(users.id, feedItems.actorId))
     .leftJoin(
       checkIns,
-      and(eq(checkIns.id, sql`${refOf('checkIn')}::uuid`), eq(checkIns.private, false)),
+      and(ofType('checkIn'), eq(checkIns.id, feedItems.refId), eq(checkIns.private, false)),
     )
-    .leftJoin(badges, eq(badges.id, refOf('badge')))
+    .leftJoin(userBadges, and(ofType('badge'), eq(userBadges.id, feedItems.refId)))
+    .leftJoin(badges, eq(badges.id, userBadges.badgeId))
     .leftJoin(
       journalEntries,
       and(
-        eq(journalEntries.id, sql`${refOf('journal')}::uuid`),
+        ofType('journal'),
+        eq(journalEntries.id, feedItems.refId),
         eq(journalEntries.shared, true),
         isNull(journalEntries.deletedAt),
       ),

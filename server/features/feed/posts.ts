@@ -6,20 +6,12 @@ import { feedItems } from '@/server/db/schema/feed';
 
 type Post = { actorId: string; type: PostType; refId: string; createdAt: string };
 
-/** Repeatable: a record is posted once for each actor, and keeps its first time and its cheers. */
+/** Repeatable: a record is posted once, and keeps its first time and its cheers. */
 export async function postToFeed(tx: Db, post: Post): Promise<void> {
   await tx.insert(feedItems).values(post).onConflictDoNothing();
 }
 
-/** Takes the cheers with it. Many people earn one badge, so `actorId` narrows it to one of them. */
-export async function removeFromFeed(
-  tx: Db,
-  type: PostType,
-  refId: string,
-  actorId?: string,
-): Promise<void> {
-  const byActor = actorId === undefined ? undefined : eq(feedItems.actorId, actorId);
-  await tx
-    .delete(feedItems)
-    .where(and(eq(feedItems.type, type), eq(feedItems.refId, refId), byActor));
+/** Takes the cheers with it. */
+export async function removeFromFeed(tx: Db, type: PostType, refId: string): Promise<void> {
+  await tx.delete(feedItems).where(and(eq(feedItems.type, type), eq(feedItems.refId, refId)));
 }

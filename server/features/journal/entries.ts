@@ -2,7 +2,7 @@ import { and, eq, isNull, lt } from 'drizzle-orm';
 
 import type { User } from '@/core/api/accounts';
 import type { EntryBody, JournalEntry } from '@/core/api/journal';
-import { searchableText } from '@/core/journal/rules';
+import { foldedEntryText } from '@/core/journal/rules';
 import { found } from '@/core/refusal';
 import { DAY_MS, isoAfter } from '@/core/time/zones';
 import type { Context } from '@/server/context';
@@ -56,7 +56,7 @@ export async function writeEntry(
       ...body,
       varietal: body.varietal || null,
       shared: body.shared ?? before?.shared ?? user.shareJournalByDefault,
-      searchText: searchableText(body),
+      searchText: foldedEntryText(body),
       createdAt,
       updatedAt: before || body.updatedAt ? notInFuture(ctx, body.updatedAt) : createdAt,
       deletedAt: null,
