@@ -6,6 +6,7 @@ import { refreshReads } from '@/services/queries';
 import { trimSavedAnswers } from '@/services/savedAnswers';
 import { keepDraftsSaved } from '@/stores/draftSync';
 import { refreshLocationAccess } from '@/stores/location';
+import { runOutbox } from '@/stores/outbox';
 import { refreshUser, restoreSession, useSession } from '@/stores/session';
 
 /** Keeps the socket open, and catches up each time the app comes to the front. */
@@ -14,6 +15,7 @@ export function useSignedInUpkeep(): void {
 
   useEffect(() => (token ? followLiveEvents(token) : undefined), [token]);
   useEffect(() => keepDraftsSaved(), []);
+  useEffect(() => runOutbox(), []);
 
   useEffect(() => {
     void trimSavedAnswers();

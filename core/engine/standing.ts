@@ -63,3 +63,13 @@ export function storyPositionS({ story, now }: TourState): number {
 export function hasHeard(state: TourState, clipId: string): boolean {
   return state.plays.some((play) => play.clipId === clipId);
 }
+
+/** The part of the current leg that is behind, from 0 to 1. */
+export function shareOfLegDone(course: Course, state: TourState): number {
+  const distanceM = currentLeg(state)?.distanceM;
+  return distanceM ? Math.max(0, 1 - (metresLeft(course, state) ?? distanceM) / distanceM) : 0;
+}
+
+export function secondsLeft(course: Course, state: TourState): number {
+  return (currentLeg(state)?.durationS ?? 0) * (1 - shareOfLegDone(course, state));
+}

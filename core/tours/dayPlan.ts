@@ -15,7 +15,7 @@ export type Visit = {
   closesDuringStay: boolean;
 };
 
-type Day = {
+export type Day = {
   /** When the traveller sets out. A stop that no leg leads to is reached at once. */
   startAt: Moment;
   stops: readonly DayStop[];
