@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActiveTourCard } from '@/components/player/ActiveTourCard';
 import { BikeLoopSheet } from '@/components/tours/BikeLoopSheet';
 import { DraftCard } from '@/components/tours/DraftCard';
+import { StartsLeft } from '@/components/tours/StartsLeft';
 import { TourCard } from '@/components/tours/TourCard';
 import { Button } from '@/components/ui/Button';
 import { Column, Inline } from '@/components/ui/Layout';
@@ -11,11 +13,8 @@ import { List } from '@/components/ui/List';
 import { Loaded } from '@/components/ui/Loaded';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { getAllowance, listTours } from '@/core/api/tours';
-import { FREE_STARTS_PER_MONTH } from '@/core/tours/rules';
-import { usePages, useRead } from '@/hooks/useApi';
-import { useUser } from '@/hooks/useUser';
-import { formatMoment } from '@/i18n/formats';
+import { listTours } from '@/core/api/tours';
+import { usePages } from '@/hooks/useApi';
 import { newDraft, useDraft } from '@/stores/draft';
 
 export function AudioToursHome() {
@@ -37,6 +36,7 @@ export function AudioToursHome() {
         onEndReached={tours.loadMore}
         ListHeaderComponent={
           <Column gap="md">
+            <ActiveTourCard />
             <DraftCard />
             <Inline>
               <Button
@@ -66,18 +66,5 @@ export function AudioToursHome() {
       />
       {isFindingLoop && <BikeLoopSheet onClose={() => setIsFindingLoop(false)} />}
     </>
-  );
-}
-
-function StartsLeft() {
-  const { t } = useTranslation();
-  const { timeZone } = useUser();
-  const { data } = useRead(getAllowance);
-  if (!data || data.startsLeft === null) return null;
-  const date = formatMoment(data.resetsAt, 'dayMonth', timeZone);
-  return (
-    <Text variant="caption" centred>
-      {t('tours.home.allowance', { left: data.startsLeft, total: FREE_STARTS_PER_MONTH, date })}
-    </Text>
   );
 }

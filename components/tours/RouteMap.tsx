@@ -4,22 +4,27 @@ import { StyleSheet } from 'react-native';
 
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { radius, space } from '@/constants/theme';
-import type { TourPlan } from '@/core/api/tours';
+import type { Leg, Stop } from '@/core/engine/types';
+import type { Position } from '@/core/geo/distance';
 import { decodePath } from '@/core/geo/path';
 import { boxAround } from '@/core/maps/box';
 import { ORIGIN_ID } from '@/core/tours/rules';
 
 const ROOM_FOR_NAMES = { bottom: space.lg };
 
+type RouteMapProps = { stops: readonly Stop[]; legs: readonly Leg[]; traveller?: Position };
+
 /** A tour's numbered stops and legs, as a picture in a scrolling page. */
-export function RouteMap({ plan: { stops, legs } }: { plan: Pick<TourPlan, 'stops' | 'legs'> }) {
+export function RouteMap({ stops, legs, traveller }: RouteMapProps) {
   const { t } = useTranslation();
   const shapes = useMemo(() => {
-    const routes = legs.map((leg) => ({
-      id: String(leg.index),
-      path: decodePath(leg.geometry),
-      dashed: leg.fromId === ORIGIN_ID,
-    }));
+    const routes = legs
+      .filter(({ geometry }) => geometry)
+      .map(({ fromId, geometry }, index) => ({
+        id: String(index),
+        path: decodePath(geometry),
+        dashed: fromId === ORIGIN_ID,
+      }));
     const pins = stops.map((stop, index) => ({ ...stop, number: index + 1 }));
     return { routes, pins, focus: boxAround([...stops, ...routes.flatMap(({ path }) => path)]) };
   }, [stops, legs]);
@@ -28,6 +33,7 @@ export function RouteMap({ plan: { stops, legs } }: { plan: Pick<TourPlan, 'stop
       label={t('tours.builder.map')}
       interactive={false}
       insets={ROOM_FOR_NAMES}
+      traveller={traveller}
       style={styles.map}
       {...shapes}
     />

@@ -34,7 +34,8 @@ export const player = {
     progress: 'Progress of the story',
     quiet: 'Pocket your phone. The next story plays by itself.',
     transcript: 'Transcript',
-    replay: 'Replay “{{title}}”',
+    transcriptOf: 'Transcript of “{{title}}”',
+    soFar: 'Stories so far',
   },
   actions: {
     navigate: 'Navigate',
@@ -110,7 +111,6 @@ export const player = {
     previewDetail: 'It used none of your starts.',
     stops: 'Stops',
     stopsReached: 'Stops reached',
-    storiesHeard: 'Stories heard',
     distance: 'Route',
     heard: 'Stories heard',
     missed: 'Missed stories',

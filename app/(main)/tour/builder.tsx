@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WineryPicker } from '@/components/catalogue/WineryPicker';
+import { DownloadAheadButton } from '@/components/player/DownloadAheadButton';
 import { Itinerary } from '@/components/tours/Itinerary';
 import { RouteMap } from '@/components/tours/RouteMap';
 import { RouteFailure, RouteNotices } from '@/components/tours/RouteNotices';
@@ -19,6 +20,7 @@ import { exceedsBikeLoopLimit, MAX_STOPS, MIN_STOPS } from '@/core/tours/rules';
 import { useBuilder, type Builder } from '@/hooks/useBuilder';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useOptimiseOrder } from '@/hooks/useOptimiseOrder';
+import { useLeaveBuilder } from '@/hooks/useTourLaunch';
 import { addStop } from '@/stores/draft';
 
 export default function TourBuilder() {
@@ -44,6 +46,7 @@ export default function TourBuilder() {
           below={
             <>
               {stopIds.length < MAX_STOPS && <Button kind="secondary" icon="add" {...pick} />}
+              {plan && <DownloadAheadButton plan={plan} />}
               {plan?.roads === 'simplified' && (
                 <Banner tone="neutral" message={t('tours.notices.simplified')} />
               )}
@@ -87,7 +90,7 @@ function Overview({ builder }: { builder: Builder }) {
       {!needsMore && !failure && !shownPlan && <Skeleton rows={1} height={296} />}
       {shownPlan && (
         <>
-          <RouteMap plan={shownPlan} />
+          <RouteMap stops={shownPlan.stops} legs={shownPlan.legs} />
           <RouteTotals plan={shownPlan} />
           <RouteNotices plan={shownPlan} />
         </>
@@ -103,6 +106,7 @@ function Overview({ builder }: { builder: Builder }) {
 
 function StartButtons({ builder: { plan, draft } }: { builder: Builder }) {
   const { t } = useTranslation();
+  const { preview, start, isStarting } = useLeaveBuilder();
   return (
     <Inline>
       <Button
@@ -111,14 +115,15 @@ function StartButtons({ builder: { plan, draft } }: { builder: Builder }) {
         icon="story"
         label={t(`tours.builder.preview.${draft.mode}`)}
         disabled={!plan}
-        onPress={() => router.push('/tour/start?preview=1')}
+        onPress={() => plan && preview(plan)}
       />
       <Button
         grow
         icon="play"
         label={t('tours.builder.start')}
         disabled={!plan || exceedsBikeLoopLimit(plan)}
-        onPress={() => router.push('/tour/start')}
+        busy={isStarting}
+        onPress={start}
       />
     </Inline>
   );
