@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 
+import { useJournalUpkeep } from '@/hooks/useJournal';
 import { useNotificationLinks } from '@/hooks/useNotificationLinks';
+import { usePushMessages } from '@/hooks/usePushMessages';
 import { useSignedInUpkeep } from '@/hooks/useSignedInUpkeep';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -8,5 +10,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function SignedInLayout() {
   useSignedInUpkeep();
   useNotificationLinks();
+  useJournalUpkeep();
+  usePushMessages();
   return <Stack screenOptions={{ headerShown: false }} />;
 }

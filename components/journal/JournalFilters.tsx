@@ -1,13 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipBar } from '@/components/ui/Chip';
-import { OptionSheet, type Option } from '@/components/ui/OptionSheet';
+import { ChipBar } from '@/components/ui/Chip';
+import { FilterChip } from '@/components/ui/FilterChip';
 import { listJournalWineries } from '@/core/api/journal';
 import { MAX_RATING, RATINGS, type JournalFilter } from '@/core/journal/rules';
 import { useRead } from '@/hooks/useApi';
-
-const ANY = '';
 
 type JournalFiltersProps = { filter: JournalFilter; onChange: (filter: JournalFilter) => void };
 
@@ -44,40 +41,5 @@ export function JournalFilters({ filter, onChange }: JournalFiltersProps) {
         onChange={(wineryId) => onChange({ ...filter, wineryId })}
       />
     </ChipBar>
-  );
-}
-
-type FilterChipProps<Id> = {
-  title: string;
-  options: Option<Id>[];
-  value: Id | undefined;
-  onChange: (id: Id | undefined) => void;
-};
-
-function FilterChip<Id extends string | number>({
-  title,
-  options,
-  value,
-  onChange,
-}: FilterChipProps<Id>) {
-  const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Chip
-        label={options.find(({ id }) => id === value)?.title ?? title}
-        selected={value === undefined ? undefined : true}
-        trailingIcon="down"
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionSheet<Id | typeof ANY>
-        visible={isOpen}
-        title={title}
-        options={[{ id: ANY, title: t('journal.filters.any') }, ...options]}
-        selectedId={value ?? ANY}
-        onPick={(id) => onChange(id === ANY ? undefined : id)}
-        onClose={() => setIsOpen(false)}
-      />
-    </>
   );
 }

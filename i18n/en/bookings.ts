@@ -1,1 +1,67 @@
-export const bookings = {} as const;
+export const bookings = {
+  title: 'Booking',
+  empty: {
+    title: 'No bookings yet',
+    message: 'Book a guided tour and nobody has to drive. Your tickets will be here, offline too.',
+    action: 'See guided tours',
+  },
+  groups: { coming: 'Coming up', past: 'Past and cancelled' },
+  statuses: {
+    pendingPayment: 'Awaiting payment',
+    paid: 'Paid',
+    confirmed: 'Confirmed',
+    cancelled: 'Cancelled',
+    refunded: 'Refunded',
+    lapsed: 'Hold ended',
+  },
+  terms: {
+    refundable:
+      'Cancel before {{deadline}}, local time, for a full refund. After that there is none.',
+    final: 'The tour starts within {{hours}} hours, so cancelling refunds nothing.',
+  },
+  hold: {
+    title: 'Your seats are held for',
+    waiting: 'Already paid? This page changes as soon as the payment arrives.',
+    declined: 'Your card was declined. The seats are still yours: try another card.',
+    pay: 'Pay {{amount}}',
+    release: 'Release the seats',
+  },
+  paid: {
+    title: 'Thank you. Your payment has arrived',
+    message: '{{operator}} will confirm by {{answerBy}}. If they don’t, you get a full refund.',
+  },
+  cancelled: {
+    holdLapsed: 'The hold ended before a payment arrived.',
+    seatsGone: 'Your payment arrived after the seats had gone.',
+    guest: 'You cancelled this booking.',
+    declined: '{{operator}} could not take this booking.',
+    unanswered: '{{operator}} did not confirm in time.',
+    operator: '{{operator}} cancelled this departure.',
+    otherDates: 'See other dates',
+    asAudioTour: 'Take these stops as an audio tour',
+  },
+  refund: {
+    due: '{{amount}} is on its way back to your card.',
+    pending: '{{amount}} is on its way back to your card.',
+    succeeded: '{{amount}} has been refunded to your card.',
+    failed: 'The refund of {{amount}} did not reach your card. Our staff will put it right.',
+    byHand: '{{amount}} has been paid back to you.',
+    none: 'No refund was due.',
+  },
+  ticket: {
+    reference: 'Reference',
+    when: 'When, in local time',
+    party: 'Party',
+    total: 'Total',
+    operator: 'Operator',
+    addToCalendar: 'Add to calendar',
+  },
+  cancel: {
+    action: 'Cancel booking',
+    question: 'Cancel this booking?',
+    refund: 'You get {{amount}} back, to the card that you paid with.',
+    noRefund: 'You get nothing back: the tour starts within {{hours}} hours.',
+    keep: 'Keep it',
+  },
+  rate: { label: 'How was the tour?', thanks: 'Thank you for rating it.' },
+} as const;
