@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +11,7 @@ import { colors, radius, size, space } from '@/constants/theme';
 import type { LockedStory } from '@/core/api/catalogue';
 import type { NarrationClip } from '@/core/api/tours';
 import { formatDuration } from '@/i18n/formats';
+import { listenTo, stopListening, useListening } from '@/stores/listening';
 
 const LOOKS = {
   play: { icon: 'play', fill: colors.wine, ink: 'onBrand' },
@@ -22,18 +24,24 @@ export function StoryRow({ story }: { story: NarrationClip | LockedStory }) {
   const { t } = useTranslation();
   const { id, title, topic, durationS } = story;
   const clip = 'audioUrl' in story ? story : undefined;
-  const action = !clip ? 'locked' : 'play';
+  const isPlaying = useListening(({ clipId }) => clipId === id);
+  const action = !clip ? 'locked' : isPlaying ? 'stop' : 'play';
   const { icon, fill, ink } = LOOKS[action];
+
+  useFocusEffect(
+    useCallback(() => () => useListening.getState().clipId === id && stopListening(), [id]),
+  );
 
   function press() {
     if (!clip) router.push('/membership');
+    else if (isPlaying) stopListening();
+    else listenTo(clip);
   }
 
   const voice = clip ? clip.narratorRole : t('explore.story.members');
   return (
     <Touchable
       aria-label={t(`explore.story.${action}`, { title })}
-      disabled={Boolean(clip)}
       style={styles.row}
       onPress={press}
     >
