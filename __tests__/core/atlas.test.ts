@@ -185,7 +185,7 @@ describe('the next trip', () => {
   });
 
   test('is for a later day when it is late, or when too few doors open today', () => {
-    const later = { day: '2027-01-05' };
+    const later = { day: '2027-01-05', startTime: '10:00' };
     expect(plan([door('a', 0), door('b', 1)], '2027-01-04T19:00:00+13:00')).toMatchObject(later);
     expect(plan([door('a', 0), door('b', 1, { schedule: SHUT_ON_MONDAY })])).toMatchObject(later);
   });

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 
+import { CheckInHost } from '@/components/checkIns/CheckInHost';
 import { useJournalUpkeep } from '@/hooks/useJournal';
 import { useNotificationLinks } from '@/hooks/useNotificationLinks';
 import { usePushMessages } from '@/hooks/usePushMessages';
@@ -12,5 +13,10 @@ export default function SignedInLayout() {
   useNotificationLinks();
   useJournalUpkeep();
   usePushMessages();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <CheckInHost />
+    </>
+  );
 }

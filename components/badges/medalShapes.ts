@@ -20,6 +20,9 @@ const GRAPE_ROWS = [[-8.4, 0, 8.4], [-4.2, 4.2], [0]];
 const grapes = GRAPE_ROWS.flatMap((row, index) => row.map((x) => disc(x, -3 + index * 7.2, 3.8)));
 
 export const STAR = polygon(around(10, [5.5, 2.3]));
+export const SUNBURST = around(36, [50])
+  .map((point, index) => (index % 2 === 0 ? `M0 0L${point}` : `L${point}Z`))
+  .join('');
 
 type MedalShape = {
   rim: string;

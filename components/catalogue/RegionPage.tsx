@@ -6,6 +6,7 @@ import { PageMap } from '@/components/catalogue/PageMap';
 import { useSuggestedTour } from '@/components/catalogue/useSuggestedTour';
 import { WineryCard } from '@/components/catalogue/WineryCard';
 import { MapDisc } from '@/components/map/MapDisc';
+import { RegionGuidedTours } from '@/components/marketplace/RegionGuidedTours';
 import { RegionPodcasts } from '@/components/podcasts/RegionPodcasts';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -111,6 +112,7 @@ export function RegionPage({ region }: { region: Region }) {
         </Section>
       )}
       <RegionPodcasts regionId={id} />
+      <RegionGuidedTours regionId={id} />
     </Screen>
   );
 }

@@ -7,8 +7,11 @@ import { ReportSheet } from '@/components/catalogue/ReportSheet';
 import { WeekHours } from '@/components/catalogue/WeekHours';
 import { WineryFacts } from '@/components/catalogue/WineryFacts';
 import { WineryStories } from '@/components/catalogue/WineryStories';
+import { CheckInButton } from '@/components/checkIns/CheckInButton';
+import { SaveForLaterButton } from '@/components/checkIns/SaveForLaterButton';
 import { BookTastingButton } from '@/components/concierge/BookTastingButton';
 import { WineryJournal } from '@/components/journal/WineryJournal';
+import { RegionGuidedTours } from '@/components/marketplace/RegionGuidedTours';
 import { RegionPodcasts } from '@/components/podcasts/RegionPodcasts';
 import { AddToTourButton } from '@/components/tours/AddToTourButton';
 import { Banner } from '@/components/ui/Banner';
@@ -54,7 +57,9 @@ export function WineryPage({ winery, region }: { winery: Winery; region: Region 
       </Column>
       {listed ? (
         <Column>
+          <CheckInButton wineryId={id} />
           <BookTastingButton wineryId={id} />
+          <SaveForLaterButton wineryId={id} />
           {!routable && (
             <Banner icon="route" tone="neutral" message={t('explore.winery.offRoad')} />
           )}
@@ -92,6 +97,7 @@ export function WineryPage({ winery, region }: { winery: Winery; region: Region 
       </Section>
       <WineryJournal wineryId={id} />
       {region.listed && <RegionPodcasts regionId={region.id} />}
+      {region.listed && <RegionGuidedTours regionId={region.id} />}
       <ReportSheet wineryId={id} visible={isReporting} onClose={() => setIsReporting(false)} />
     </Screen>
   );

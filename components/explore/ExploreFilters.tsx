@@ -6,7 +6,7 @@ import { Chip, ChipBar } from '@/components/ui/Chip';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { changeView, useCatalogueView } from '@/stores/catalogueView';
 
-const TOGGLES = ['narrated', 'openNow'] as const;
+const TOGGLES = ['narrated', 'openNow', 'unvisited'] as const;
 
 export function ExploreFilters({ onAskPosition }: { onAskPosition: () => Promise<unknown> }) {
   const { t } = useTranslation();

@@ -12,6 +12,7 @@ import { metresBetween, type Position } from '@/core/geo/distance';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useDistanceFormat } from '@/hooks/useDistanceFormat';
 import { useNow } from '@/hooks/useNow';
+import { useVisitedWineryIds } from '@/hooks/useVisitedWineryIds';
 import { useCatalogueView } from '@/stores/catalogueView';
 
 type ExploreListProps = { wineries: Winery[]; position: Position | undefined };
@@ -19,6 +20,7 @@ type ExploreListProps = { wineries: Winery[]; position: Position | undefined };
 export function ExploreList({ wineries, position }: ExploreListProps) {
   const { regionById } = useCatalogue();
   const now = useNow();
+  const visitedIds = useVisitedWineryIds();
   const formatDistance = useDistanceFormat();
   const { text, regionId, openNow, narrated, unvisited, nearestFirst } = useCatalogueView();
   const from = nearestFirst ? position : undefined;
@@ -39,6 +41,7 @@ export function ExploreList({ wineries, position }: ExploreListProps) {
             region={regionById.get(item.regionId)}
             now={now}
             distance={from && formatDistance(metresBetween(from, item))}
+            isVisited={visitedIds.has(item.id)}
           />
         )}
       />

@@ -5,11 +5,13 @@ import type { Winery } from '@/core/api/catalogue';
 import { boxOfRegion } from '@/core/catalogue/featured';
 import { centreOf } from '@/core/maps/box';
 import { useCatalogue } from '@/hooks/useCatalogue';
+import { useVisitedWineryIds } from '@/hooks/useVisitedWineryIds';
 import { useDraft } from '@/stores/draft';
 
 /** Pins for `wineries`, gold once visited; the draft's stops, whatever the filters; and the regions. */
 export function useExploreOverlays(wineries: Winery[], regionId: string | undefined) {
   const catalogue = useCatalogue();
+  const visitedIds = useVisitedWineryIds();
   const stopIds = useDraft((draft) => draft.stopIds);
 
   const pins = useMemo(() => {
@@ -20,13 +22,14 @@ export function useExploreOverlays(wineries: Winery[], regionId: string | undefi
         name,
         lat,
         lng,
+        tone: visitedIds.has(id) ? 'gold' : 'wine',
       }));
     const stops = stopIds.flatMap((id, index) => {
       const winery = catalogue.wineryById.get(id);
       return winery ? [{ ...winery, number: index + 1, tone: 'brand' as const }] : [];
     });
     return [...loose, ...stops];
-  }, [catalogue, wineries, stopIds]);
+  }, [catalogue, wineries, stopIds, visitedIds]);
 
   const regionShapes = useMemo(() => {
     const regions = catalogue.regions.filter(({ id }) => !regionId || id === regionId);

@@ -5,6 +5,8 @@ import { checkInSchema } from '@/core/api/checkIns';
 import { endpoint } from '@/core/api/endpoint';
 import { byCatalogueId, calendarDate, done, instant } from '@/core/api/fields';
 
+export const EXPORT_TYPES = { geojson: 'application/geo+json', csv: 'text/csv' } as const;
+
 const position = z.object({ lat: z.number(), lng: z.number() });
 
 const place = position.extend({

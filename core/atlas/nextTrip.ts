@@ -1,7 +1,13 @@
 import type { Winery } from '@/core/api/catalogue';
-import { DAYS_A_WEEK, hoursOnDay, localClock, type LocalClock } from '@/core/catalogue/hours';
+import {
+  DAYS_A_WEEK,
+  hoursOnDay,
+  localClock,
+  wallTime,
+  type LocalClock,
+} from '@/core/catalogue/hours';
 import { metresBetween, type Position } from '@/core/geo/distance';
-import { addDays, localDate, type Moment } from '@/core/time/zones';
+import type { Moment } from '@/core/time/zones';
 import { MIN_STOPS } from '@/core/tours/rules';
 
 const STOPS_IN_A_DAY = 5;
@@ -14,7 +20,8 @@ type Door = Pick<Winery, 'id' | 'lat' | 'lng' | 'schedule' | 'routable'>;
 
 type Traveller = { visitedIds: ReadonlySet<string>; savedIds: ReadonlySet<string> };
 
-export type NextTrip = { stopIds: string[]; day: string };
+/** `startTime` is HH:mm at the first stop. It is unset where the trip can begin now. */
+export type NextTrip = { stopIds: string[]; day: string; startTime?: string };
 
 /**
  * A day's worth of a region's unvisited doors, close together, for the first day on which enough
@@ -37,8 +44,14 @@ export function planNextTrip(
     ];
     for (const start of starts) {
       const stopIds = chainFrom(start, doors);
-      if (stopIds.length >= MIN_STOPS)
-        return { stopIds, day: addDays(localDate(now, timeZone), ahead) };
+      if (stopIds.length < MIN_STOPS) continue;
+      const isNow = ahead === 0 && minute === clock.minute;
+      const begins = wallTime({ day: clock.day + ahead, minute });
+      return {
+        stopIds,
+        day: begins.format('YYYY-MM-DD'),
+        startTime: isNow ? undefined : begins.format('HH:mm'),
+      };
     }
   }
   return undefined;

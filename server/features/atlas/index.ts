@@ -16,11 +16,10 @@ export const atlas: Feature = {
       }
       return heatmapOf(await readVisits(ctx, user.id), query);
     }),
-    route(api.exportVisits, async (ctx, { user, query, reply }) => {
-      const visits = await readVisits(ctx, user.id);
-      return query.format === 'csv'
-        ? sendDownload(reply, 'visits.csv', 'text/csv', visitsAsCsv(visits))
-        : sendDownload(reply, 'visits.geojson', 'application/geo+json', visitsAsGeoJson(visits));
+    route(api.exportVisits, async (ctx, { user, query: { format }, reply }) => {
+      const write = format === 'csv' ? visitsAsCsv : visitsAsGeoJson;
+      const text = write(await readVisits(ctx, user.id));
+      return sendDownload(reply, `visits.${format}`, api.EXPORT_TYPES[format], text);
     }),
     route(api.saveWineryForLater, async (ctx, { user, params, body }) => {
       await setSaved(ctx, user.id, params.id, body.saved);

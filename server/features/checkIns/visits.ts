@@ -1,6 +1,7 @@
 import { desc, eq } from 'drizzle-orm';
 
 import type { Place } from '@/core/api/atlas';
+import { placeAt } from '@/core/atlas/changes';
 import { found } from '@/core/refusal';
 import type { Db } from '@/server/db/database';
 import { checkIns, type CheckInRow } from '@/server/db/schema/checkIns';
@@ -20,9 +21,7 @@ export function findCellarDoor(catalogue: Catalogue, wineryId: string) {
 export function placeOf(catalogue: Catalogue, wineryId: string): Place | undefined {
   const winery = catalogue.wineries.get(wineryId);
   const region = winery && catalogue.regions.get(winery.regionId);
-  if (!winery || !region) return undefined;
-  const { id, name, lat, lng, regionId } = winery;
-  return { id, name, lat, lng, regionId, regionName: region.name, country: region.country };
+  return winery && region && placeAt(winery, region);
 }
 
 export function withPlaces(catalogue: Catalogue, rows: CheckInRow[]): Visit[] {

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { Timeline } from '@/components/atlas/Timeline';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Loaded } from '@/components/ui/Loaded';
+import { Screen } from '@/components/ui/Screen';
+import { useAtlas } from '@/hooks/useAtlas';
+
+export default function VisitTimeline() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('atlas.timeline.title')} scroll={false}>
+      <Loaded read={useAtlas().read} inset>
+        {({ visits }) =>
+          visits.length > 0 ? (
+            <Timeline visits={visits} />
+          ) : (
+            <EmptyState
+              icon="history"
+              title={t('atlas.timeline.emptyTitle')}
+              message={t('atlas.timeline.empty')}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

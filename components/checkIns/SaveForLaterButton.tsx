@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { placeAt } from '@/core/atlas/changes';
+import { useAtlas } from '@/hooks/useAtlas';
+import { useCatalogue } from '@/hooks/useCatalogue';
+import { changeAtlas } from '@/stores/atlas';
+
+export function SaveForLaterButton({ wineryId }: { wineryId: string }) {
+  const { t } = useTranslation();
+  const { wineryById, regionById } = useCatalogue();
+  const isSaved = useAtlas().saved.some(({ id }) => id === wineryId);
+  const winery = wineryById.get(wineryId);
+  const region = winery && regionById.get(winery.regionId);
+  if (!winery || !region) return null;
+
+  return (
+    <Button
+      kind="secondary"
+      icon={isSaved ? ['bookmark.fill', 'bookmark_added'] : 'bookmark'}
+      label={t(isSaved ? 'checkIns.savedForLater' : 'checkIns.saveForLater')}
+      onPress={() => changeAtlas({ type: 'save', place: placeAt(winery, region), saved: !isSaved })}
+    />
+  );
+}
