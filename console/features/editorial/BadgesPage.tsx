@@ -5,19 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { v4 as newUuid } from 'uuid';
 
 import { call, useRead } from '@/console/api';
-import { Loaded } from '@/console/components/Loaded';
-import { Page } from '@/console/components/Page';
-import { EditDrawer } from '@/console/features/editorial/parts/EditDrawer';
+import { EditDrawer } from '@/console/components/form/EditDrawer';
 import {
   ChoiceField,
   choicesOf,
   NumberField,
-  RegionField,
   SwitchField,
   TextField,
-} from '@/console/features/editorial/parts/fields';
-import { fieldLabel } from '@/console/features/editorial/parts/formats';
+} from '@/console/components/form/fields';
+import { Loaded } from '@/console/components/Loaded';
+import { Page } from '@/console/components/Page';
+import { field, fieldLabel } from '@/console/features/editorial/parts/formats';
 import { NameButton } from '@/console/features/editorial/parts/RecordTable';
+import { RegionField } from '@/console/features/editorial/parts/regionChoices';
 import { badgeForm, listStaffBadges, saveBadge, type StaffBadge } from '@/core/api/badgesStaff';
 import { listRegionChoices } from '@/core/api/editorialStaff';
 import { BADGE_RULES, BADGE_TIERS, REGIONAL_BADGE_RULES } from '@/core/badges/terms';
@@ -104,19 +104,19 @@ function BadgeFields() {
   const isRegional = REGIONAL_BADGE_RULES.includes(useWatch({ name: 'ruleType' }));
   return (
     <Stack gap="sm">
-      <TextField name="name" />
+      <TextField {...field('name')} />
       <ChoiceField
-        name="ruleType"
+        {...field('ruleType')}
         data={choicesOf(BADGE_RULES, (rule) => t(`editorial.badges.rules.${rule}`))}
         onPick={() => setValue('regionId', null)}
       />
-      <NumberField name="threshold" />
+      <NumberField {...field('threshold')} />
       <RegionField clearable disabled={!isRegional} placeholder={t('editorial.hints.anyRegion')} />
       <ChoiceField
-        name="tier"
+        {...field('tier')}
         data={choicesOf(BADGE_TIERS, (tier) => t(`editorial.badges.tiers.${tier}`))}
       />
-      <SwitchField name="retired" description={t('editorial.hints.retired')} />
+      <SwitchField {...field('retired')} description={t('editorial.hints.retired')} />
     </Stack>
   );
 }

@@ -14,10 +14,12 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { call, describeFailure, queryClient } from '@/console/api';
+import { TextField } from '@/console/components/form/fields';
+import { uploadForm } from '@/console/components/form/upload';
 import { AUDIO_SUFFIXES } from '@/console/features/editorial/parts/AudioField';
-import { RegionField, TextField } from '@/console/features/editorial/parts/fields';
-import { lengthText, uploadForm } from '@/console/features/editorial/parts/formats';
+import { field, lengthText } from '@/console/features/editorial/parts/formats';
 import { useListAddress } from '@/console/features/editorial/parts/links';
+import { RegionField } from '@/console/features/editorial/parts/regionChoices';
 import { clipFileForm, uploadClipFile } from '@/core/api/editorialStaff';
 import type { Answer } from '@/core/api/endpoint';
 
@@ -82,8 +84,8 @@ export function BulkUpload({
         <FormProvider {...form}>
           <SimpleGrid cols={{ base: 1, sm: 3 }}>
             <RegionField />
-            <TextField name="narratorName" />
-            <TextField name="narratorRole" placeholder={t('editorial.hints.narratorRole')} />
+            <TextField {...field('narratorName')} />
+            <TextField {...field('narratorRole')} placeholder={t('editorial.hints.narratorRole')} />
           </SimpleGrid>
         </FormProvider>
         <FileButton multiple accept={AUDIO_SUFFIXES} resetRef={forgetFiles} onChange={sendAll}>

@@ -3,17 +3,16 @@ import { useDisclosure } from '@mantine/hooks';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { BulkUpload } from '@/console/features/editorial/BulkUpload';
-import { AudioField } from '@/console/features/editorial/parts/AudioField';
 import {
   ChoiceField,
   choicesOf,
   ProseField,
-  RegionField,
   SwitchField,
   TextField,
-} from '@/console/features/editorial/parts/fields';
-import { lengthText } from '@/console/features/editorial/parts/formats';
+} from '@/console/components/form/fields';
+import { BulkUpload } from '@/console/features/editorial/BulkUpload';
+import { AudioField } from '@/console/features/editorial/parts/AudioField';
+import { field, lengthText } from '@/console/features/editorial/parts/formats';
 import { useListAddress } from '@/console/features/editorial/parts/links';
 import {
   PlaceField,
@@ -21,6 +20,7 @@ import {
   useRegionPlaces,
 } from '@/console/features/editorial/parts/PlaceField';
 import { RecordPage } from '@/console/features/editorial/parts/RecordPage';
+import { RegionField } from '@/console/features/editorial/parts/regionChoices';
 import { WithMap } from '@/console/features/editorial/parts/WithMap';
 import { CLIP_KINDS, CLIP_TOPICS, type ClipKind } from '@/core/catalogue/terms';
 
@@ -83,12 +83,12 @@ function ClipFields() {
 
   return (
     <WithMap map={<PlaceField of="trigger" />}>
-      <TextField name="title" />
+      <TextField {...field('title')} />
       <AudioField />
       <SimpleGrid cols={2} spacing="sm">
         <RegionField onPick={() => setValue('wineryId', null)} />
         <ChoiceField
-          name="wineryId"
+          {...field('wineryId')}
           searchable
           clearable
           placeholder={t('editorial.hints.noWinery')}
@@ -96,19 +96,19 @@ function ClipFields() {
           onPick={startAtWinery}
         />
         <ChoiceField
-          name="kind"
+          {...field('kind')}
           description={t(`editorial.kindHints.${kind}`)}
           data={choicesOf(CLIP_KINDS, (each) => t(`editorial.kinds.${each}`))}
         />
         <ChoiceField
-          name="topic"
+          {...field('topic')}
           data={choicesOf(CLIP_TOPICS, (topic) => t(`editorial.topics.${topic}`))}
         />
-        <TextField name="narratorName" />
-        <TextField name="narratorRole" placeholder={t('editorial.hints.narratorRole')} />
+        <TextField {...field('narratorName')} />
+        <TextField {...field('narratorRole')} placeholder={t('editorial.hints.narratorRole')} />
       </SimpleGrid>
-      <SwitchField name="memberOnly" />
-      <ProseField name="transcript" />
+      <SwitchField {...field('memberOnly')} />
+      <ProseField {...field('transcript')} />
     </WithMap>
   );
 }

@@ -1,16 +1,12 @@
 import { Stack } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 
+import { ProseField, SwitchField, TextField } from '@/console/components/form/fields';
 import { AudioField } from '@/console/features/editorial/parts/AudioField';
-import {
-  ProseField,
-  RegionField,
-  SwitchField,
-  TextField,
-} from '@/console/features/editorial/parts/fields';
-import { lengthText } from '@/console/features/editorial/parts/formats';
+import { field, lengthText } from '@/console/features/editorial/parts/formats';
 import { useListAddress } from '@/console/features/editorial/parts/links';
 import { RecordPage } from '@/console/features/editorial/parts/RecordPage';
+import { RegionField } from '@/console/features/editorial/parts/regionChoices';
 
 export default function PodcastsPage() {
   const { t } = useTranslation();
@@ -30,12 +26,12 @@ export default function PodcastsPage() {
       blank={{ regionId, description: '', transcript: '', memberOnly: false }}
       form={
         <Stack gap="sm">
-          <TextField name="title" />
+          <TextField {...field('title')} />
           <AudioField />
           <RegionField clearable placeholder={t('editorial.hints.anyRegion')} />
-          <SwitchField name="memberOnly" />
-          <ProseField name="description" />
-          <ProseField name="transcript" />
+          <SwitchField {...field('memberOnly')} />
+          <ProseField {...field('description')} />
+          <ProseField {...field('transcript')} />
         </Stack>
       }
     />

@@ -10,7 +10,8 @@ import {
   ProseField,
   SwitchField,
   TextField,
-} from '@/console/features/editorial/parts/fields';
+} from '@/console/components/form/fields';
+import { field } from '@/console/features/editorial/parts/formats';
 import { LIST_PATHS } from '@/console/features/editorial/parts/links';
 import { OutlineField } from '@/console/features/editorial/parts/OutlineField';
 import { RecordPage } from '@/console/features/editorial/parts/RecordPage';
@@ -42,7 +43,7 @@ function TimeZoneField() {
   // A stored zone may be spelt as this browser does not list it.
   const stored: string | null = useWatch({ name: 'timeZone' });
   const zones = new Set([...Intl.supportedValuesOf('timeZone'), ...(stored ? [stored] : [])]);
-  return <ChoiceField name="timeZone" searchable data={[...zones]} />;
+  return <ChoiceField {...field('timeZone')} searchable data={[...zones]} />;
 }
 
 export default function RegionsPage() {
@@ -76,11 +77,11 @@ export default function RegionsPage() {
       blank={{ country: null, timeZone: null, bounds: null, intro: '', exclusive: false }}
       form={
         <WithMap map={<OutlineField />}>
-          <TextField name="name" />
-          <ChoiceField name="country" searchable data={COUNTRIES} />
+          <TextField {...field('name')} />
+          <ChoiceField {...field('country')} searchable data={COUNTRIES} />
           <TimeZoneField />
-          <ProseField name="intro" />
-          <SwitchField name="exclusive" description={t('editorial.hints.exclusive')} />
+          <ProseField {...field('intro')} />
+          <SwitchField {...field('exclusive')} description={t('editorial.hints.exclusive')} />
         </WithMap>
       }
     />

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
 import { useRead, useWrite } from '@/console/api';
+import { choicesOf } from '@/console/components/form/fields';
 import { Loaded } from '@/console/components/Loaded';
 import { Empty, Page } from '@/console/components/Page';
-import { choicesOf } from '@/console/features/editorial/parts/fields';
+import { useCursor } from '@/console/components/useCursor';
 import { momentText } from '@/console/features/editorial/parts/formats';
 import { editLink } from '@/console/features/editorial/parts/links';
 import { Toggles } from '@/console/features/editorial/parts/status';
-import { useCursor } from '@/console/features/editorial/parts/useCursor';
 import { listProblemReports, resolveProblemReport } from '@/core/api/editorialStaff';
 
 const STATES = ['open', 'resolved'] as const;

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
 import { download } from '@/console/api';
-import { ProseField, RegionField, TextField } from '@/console/features/editorial/parts/fields';
+import { ProseField, TextField } from '@/console/components/form/fields';
+import { field } from '@/console/features/editorial/parts/formats';
 import { useListAddress } from '@/console/features/editorial/parts/links';
 import { PlaceField } from '@/console/features/editorial/parts/PlaceField';
 import { RecordPage } from '@/console/features/editorial/parts/RecordPage';
+import { RegionField } from '@/console/features/editorial/parts/regionChoices';
 import { WithMap } from '@/console/features/editorial/parts/WithMap';
 import { exportWineries } from '@/core/api/importStaff';
 import { DEFAULT_CHECK_IN_RADIUS_M } from '@/core/catalogue/terms';
@@ -56,12 +58,12 @@ export default function WineriesPage() {
       blank={{ ...BLANK, regionId: regionId ?? null }}
       form={
         <WithMap map={<PlaceField of="winery" />}>
-          <TextField name="name" />
+          <TextField {...field('name')} />
           <RegionField />
-          <ProseField name="summary" />
-          <TextField name="hours" nullable description={t('editorial.hints.hours')} />
-          <TextField name="website" nullable placeholder="https://" />
-          <TextField name="address" nullable />
+          <ProseField {...field('summary')} />
+          <TextField {...field('hours')} nullable description={t('editorial.hints.hours')} />
+          <TextField {...field('website')} nullable placeholder="https://" />
+          <TextField {...field('address')} nullable />
         </WithMap>
       }
     />

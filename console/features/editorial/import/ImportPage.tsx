@@ -15,11 +15,11 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
 import { call, describeFailure, queryClient } from '@/console/api';
+import { uploadForm } from '@/console/components/form/upload';
 import { Loading } from '@/console/components/Loaded';
 import { Page } from '@/console/components/Page';
 import { ColumnMapper } from '@/console/features/editorial/import/ColumnMapper';
 import { DryRun } from '@/console/features/editorial/import/DryRun';
-import { uploadForm } from '@/console/features/editorial/parts/formats';
 import { LIST_PATHS } from '@/console/features/editorial/parts/links';
 import { MEGABYTE } from '@/core/api/editorialStaff';
 import {

@@ -5,7 +5,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { call, describeFailure } from '@/console/api';
-import { uploadForm } from '@/console/features/editorial/parts/formats';
+import { uploadForm } from '@/console/components/form/upload';
 import { MAX_AUDIO_BYTES, MEGABYTE, uploadAudio } from '@/core/api/editorialStaff';
 
 export const AUDIO_SUFFIXES = '.mp3,.m4a,.wav';

@@ -5,9 +5,9 @@ import { Link } from 'react-router';
 import { useRead } from '@/console/api';
 import { Loaded } from '@/console/components/Loaded';
 import { Empty } from '@/console/components/Page';
+import { useCursor } from '@/console/components/useCursor';
 import { fieldLabel, momentText, type FieldName } from '@/console/features/editorial/parts/formats';
 import { editLink } from '@/console/features/editorial/parts/links';
-import { useCursor } from '@/console/features/editorial/parts/useCursor';
 import { listEdits, type FieldChange, type RecordKind } from '@/core/api/editorialStaff';
 
 export function ChangeList({ changes }: { changes: FieldChange[] }) {

@@ -4,8 +4,9 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useRead } from '@/console/api';
+import { NumberField } from '@/console/components/form/fields';
 import { ConsoleMap } from '@/console/components/map/ConsoleMap';
-import { NumberField } from '@/console/features/editorial/parts/fields';
+import { field } from '@/console/features/editorial/parts/formats';
 import { getRegionPlaces } from '@/core/api/editorialStaff';
 import { latitude, longitude } from '@/core/api/fields';
 import { metresBetween, type Position } from '@/core/geo/distance';
@@ -89,9 +90,9 @@ export function PlaceField({ of }: { of: keyof typeof FIELDS }) {
         {of === 'trigger' && t('editorial.hints.radius', DEFAULT_TRIGGER_RADIUS_M)}
       </Text>
       <SimpleGrid cols={3}>
-        <NumberField name={latName} />
-        <NumberField name={lngName} />
-        <NumberField name={radiusName} suffix={t('editorial.form.metres')} />
+        <NumberField {...field(latName)} />
+        <NumberField {...field(lngName)} />
+        <NumberField {...field(radiusName)} suffix={t('editorial.form.metres')} />
       </SimpleGrid>
     </Stack>
   );

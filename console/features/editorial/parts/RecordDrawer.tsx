@@ -5,8 +5,8 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { call } from '@/console/api';
+import { EditDrawer } from '@/console/components/form/EditDrawer';
 import { Loaded } from '@/console/components/Loaded';
-import { EditDrawer } from '@/console/features/editorial/parts/EditDrawer';
 import { History } from '@/console/features/editorial/parts/History';
 import { NEW_RECORD } from '@/console/features/editorial/parts/links';
 import { StatusField } from '@/console/features/editorial/parts/status';

@@ -4,12 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRead } from '@/console/api';
+import { choicesOf } from '@/console/components/form/fields';
 import { Loaded } from '@/console/components/Loaded';
 import { Empty, Page } from '@/console/components/Page';
-import { choicesOf, useRegionChoices } from '@/console/features/editorial/parts/fields';
 import { NEW_RECORD, useListAddress } from '@/console/features/editorial/parts/links';
 import { RecordDrawer, type RecordEditor } from '@/console/features/editorial/parts/RecordDrawer';
 import { RecordTable, type Column } from '@/console/features/editorial/parts/RecordTable';
+import { useRegionChoices } from '@/console/features/editorial/parts/regionChoices';
 import { Toggles } from '@/console/features/editorial/parts/status';
 import { listRecords, RECORDS_PER_PAGE, type RecordKind } from '@/core/api/editorialStaff';
 import { PUBLICATION_STATES } from '@/core/catalogue/terms';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWrite } from '@/console/api';
-import { Confirm } from '@/console/features/editorial/parts/Confirm';
+import { Confirm } from '@/console/components/form/Confirm';
 import { setRecordStatus, type RecordFilter, type RecordKind } from '@/core/api/editorialStaff';
 import { PUBLICATION_STATES, type PublicationState } from '@/core/catalogue/terms';
 

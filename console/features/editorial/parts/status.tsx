@@ -2,7 +2,7 @@ import { Badge, SegmentedControl } from '@mantine/core';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { choicesOf } from '@/console/features/editorial/parts/fields';
+import { choicesOf } from '@/console/components/form/fields';
 import { PUBLICATION_STATES, type PublicationState } from '@/core/catalogue/terms';
 import { palette } from '@/core/look/palette';
 

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { describeFailure, queryClient } from '@/console/api';
-import { Confirm } from '@/console/features/editorial/parts/Confirm';
+import { Confirm } from '@/console/components/form/Confirm';
 import { palette } from '@/core/look/palette';
 
 type EditDrawerProps<Values extends FieldValues> = {

@@ -2,25 +2,19 @@ import { NumberInput, Select, Switch, Textarea, TextInput, type SelectProps } fr
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import { useRead } from '@/console/api';
-import { fieldLabel, type FieldName } from '@/console/features/editorial/parts/formats';
-import { listRegionChoices } from '@/core/api/editorialStaff';
-import { countryName } from '@/core/catalogue/countries';
-
-type FieldProps = { name: FieldName; description?: string; placeholder?: string };
+type FieldProps = { name: string; label: string; description?: string; placeholder?: string };
 
 const HINT_LAST: SelectProps['inputWrapperOrder'] = ['label', 'input', 'error', 'description'];
 
 /** Binds an input to the surrounding form. */
 function useField<Props extends FieldProps>({ name, ...rest }: Props) {
-  const { field, fieldState } = useController({ name: name as string });
+  const { field, fieldState } = useController({ name });
   const { value, onChange, onBlur, ref } = field;
   const input = {
     ...rest,
     ref,
     onBlur,
     inputWrapperOrder: HINT_LAST,
-    label: fieldLabel(name),
     error: fieldState.error?.message,
   };
   return { value, onChange, input };
@@ -65,14 +59,12 @@ export function NumberField(props: FieldProps & { suffix?: string }) {
   );
 }
 
-export function SwitchField({ name, description }: FieldProps) {
-  const { value, onChange, input } = useField({ name });
-  return (
-    <Switch label={input.label} description={description} checked={value} onChange={onChange} />
-  );
+export function SwitchField({ name, ...words }: FieldProps) {
+  const { value, onChange } = useController({ name }).field;
+  return <Switch {...words} checked={value} onChange={onChange} />;
 }
 
-type ChoiceProps = FieldProps &
+export type ChoiceProps = FieldProps &
   Pick<SelectProps, 'data' | 'searchable' | 'clearable' | 'disabled'> & {
     onPick?: (value: string | null) => void;
   };
@@ -97,19 +89,4 @@ export function choicesOf<Value extends string>(
   labelOf: (value: Value) => string,
 ) {
   return values.map((value) => ({ value, label: labelOf(value) }));
-}
-
-/** Every region, grouped by country, as the data of a `Select`. */
-export function useRegionChoices() {
-  const regions = useRead(listRegionChoices).data?.items ?? [];
-  return [...new Set(regions.map(({ country }) => country))].sort().map((code) => ({
-    group: countryName(code),
-    items: regions
-      .filter(({ country }) => country === code)
-      .map(({ id, name }) => ({ value: id, label: name })),
-  }));
-}
-
-export function RegionField(props: Omit<ChoiceProps, 'name' | 'data'>) {
-  return <ChoiceField {...props} name="regionId" searchable data={useRegionChoices()} />;
 }

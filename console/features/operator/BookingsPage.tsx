@@ -1,0 +1,136 @@
+import { Anchor, Button, Card, Group, Table, Text, Title } from '@mantine/core';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+
+import { useRead, useWrite } from '@/console/api';
+import { Loaded } from '@/console/components/Loaded';
+import { Empty, Page } from '@/console/components/Page';
+import { useCursor } from '@/console/components/useCursor';
+import { BookingStatus, Guest, TurnAwayButton } from '@/console/features/operator/bookingParts';
+import { moneyText, partyText, timeThere } from '@/console/features/operator/formats';
+import { WithBusiness } from '@/console/features/operator/WithBusiness';
+import {
+  confirmBooking,
+  listGuestBookings,
+  listWaitingBookings,
+  type GuestBooking,
+} from '@/core/api/bookingsStaff';
+import { referenceOf } from '@/core/bookings/rules';
+import { palette } from '@/core/look/palette';
+
+const COLUMNS = ['guest', 'tour', 'party', 'amount', 'reference', 'status'] as const;
+
+export default function BookingsPage() {
+  const { t } = useTranslation();
+  return (
+    <WithBusiness>
+      {() => (
+        <Page title={t('operator.bookings.title')} intro={t('operator.bookings.intro')}>
+          <Title order={2} size="h4">
+            {t('operator.bookings.waiting')}
+          </Title>
+          <Waiting />
+          <Title order={2} size="h4">
+            {t('operator.bookings.all')}
+          </Title>
+          <AllBookings />
+        </Page>
+      )}
+    </WithBusiness>
+  );
+}
+
+function DepartureLink({
+  booking: { departureId, title, startsAt, timeZone },
+}: {
+  booking: GuestBooking;
+}) {
+  return (
+    <Anchor inherit component={Link} to={`/departures/${departureId}`}>
+      {title}, {timeThere(startsAt, timeZone)}
+    </Anchor>
+  );
+}
+
+function Waiting() {
+  const { t } = useTranslation();
+  return (
+    <Loaded read={useRead(listWaitingBookings)}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <Text c="dimmed">{t('operator.bookings.noneWaiting')}</Text>
+        ) : (
+          items.map((booking) => <WaitingCard key={booking.id} booking={booking} />)
+        )
+      }
+    </Loaded>
+  );
+}
+
+function WaitingCard({ booking }: { booking: GuestBooking }) {
+  const { t } = useTranslation();
+  const { id, answerBy, timeZone } = booking;
+  const confirm = useWrite(confirmBooking, { success: t('operator.bookings.confirmed') });
+  return (
+    <Card component="article" style={{ borderLeft: `4px solid ${palette.gold}` }}>
+      <Group>
+        <div style={{ flex: '1 1 260px' }}>
+          <Title order={3} size="h5">
+            {partyText(booking)}
+          </Title>
+          <Text size="sm">
+            <DepartureLink booking={booking} /> · {moneyText(booking)} · {referenceOf(id)}
+          </Text>
+          {answerBy && (
+            <Text size="sm" c="caution">
+              {t('operator.bookings.answerBy', { time: timeThere(answerBy, timeZone) })}
+            </Text>
+          )}
+        </div>
+        <TurnAwayButton booking={booking} />
+        <Button loading={confirm.isPending} onClick={() => confirm.mutate({ params: { id } })}>
+          {t('operator.bookings.confirm')}
+        </Button>
+      </Group>
+    </Card>
+  );
+}
+
+function AllBookings() {
+  const { t } = useTranslation();
+  const { cursor, pager } = useCursor();
+  return (
+    <Loaded read={useRead(listGuestBookings, { query: { cursor } })}>
+      {({ items, nextCursor }) => (
+        <>
+          <Card p={0}>
+            {items.length === 0 ? (
+              <Empty
+                title={t('operator.bookings.empty')}
+                message={t('operator.bookings.emptyHint')}
+              />
+            ) : (
+              <Table.ScrollContainer minWidth={720} type="native">
+                <Table
+                  horizontalSpacing="md"
+                  data={{
+                    head: COLUMNS.map((column) => t(`operator.columns.${column}`)),
+                    body: items.map((booking) => [
+                      <Guest key="guest" booking={booking} />,
+                      <DepartureLink key="tour" booking={booking} />,
+                      booking.partySize,
+                      moneyText(booking),
+                      referenceOf(booking.id),
+                      <BookingStatus key="status" booking={booking} />,
+                    ]),
+                  }}
+                />
+              </Table.ScrollContainer>
+            )}
+          </Card>
+          {pager(nextCursor)}
+        </>
+      )}
+    </Loaded>
+  );
+}
