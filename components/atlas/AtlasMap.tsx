@@ -2,16 +2,19 @@ import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { regionShapes } from '@/components/catalogue/regionShapes';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import type { MapCanvasProps, MapCircle, MapPin } from '@/components/map/mapTypes';
 import type { Place } from '@/core/api/atlas';
 import { heatSpots } from '@/core/atlas/heat';
 import type { Visit } from '@/core/atlas/passport';
 import { METRES_PER_DEGREE, type Position } from '@/core/geo/distance';
-import type { Box } from '@/core/maps/box';
+import { atLeast, type Box } from '@/core/maps/box';
+import { useCatalogue } from '@/hooks/useCatalogue';
 
 export const PIN_TONES = { visited: 'wine', waiting: 'outline', saved: 'gold' } as const;
 
+const SURROUNDINGS_M = 2500;
 const SPOTS_ACROSS = 9;
 const SMALLEST_SPOT_M = 300;
 const LARGEST_SPOT_M = 1_200_000;
@@ -34,18 +37,38 @@ type AtlasMapProps = Pick<MapCanvasProps, 'focus' | 'areas' | 'insets' | 'intera
   heatPoints?: Position[];
 };
 
-export function AtlasMap({ layer, visits, saved, heatPoints = visits, ...map }: AtlasMapProps) {
+export function AtlasMap({
+  layer,
+  visits,
+  saved,
+  heatPoints = visits,
+  areas,
+  ...map
+}: AtlasMapProps) {
   const { t } = useTranslation();
+  const catalogue = useCatalogue();
+  const visitedRegions = useMemo(() => {
+    const ids = new Set(visits.map(({ place }) => place.regionId));
+    return regionShapes(catalogue, (id) => ids.has(id));
+  }, [catalogue, visits]);
+  const focus = atLeast(map.focus, SURROUNDINGS_M);
   const pins = useMemo(() => pinsFor(visits, saved), [visits, saved]);
-  const radiusM = spotRadius(map.focus);
+  const radiusM = spotRadius(focus);
   const circles = useMemo(() => glowFor(heatPoints, radiusM), [heatPoints, radiusM]);
 
   const count = pins.filter(({ tone }) => tone !== PIN_TONES.saved).length;
   const content =
     layer === 'heat'
-      ? { label: t('atlas.map.heatLabel'), circles }
-      : { label: t('atlas.map.pinsLabel', { count }), pins };
-  return <MapCanvas {...map} {...content} onPinPress={(id) => router.push(`/winery/${id}`)} />;
+      ? { label: t('atlas.map.heatLabel'), circles, areas }
+      : { label: t('atlas.map.pinsLabel', { count }), pins, ...visitedRegions };
+  return (
+    <MapCanvas
+      {...map}
+      {...content}
+      focus={focus}
+      onPinPress={(id) => router.push(`/winery/${id}`)}
+    />
+  );
 }
 
 function pinsFor(visits: Visit[], saved: Place[]): MapPin[] {

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipBar } from '@/components/ui/Chip';
+import { FooterChips } from '@/components/atlas/FooterChips';
+import { Chip } from '@/components/ui/Chip';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { HEAT_PERIODS, type AdvancedHeatmap } from '@/hooks/useAdvancedHeatmap';
@@ -32,7 +33,7 @@ export function HeatmapControls({ isMember, period, setPeriod, data, error }: Ad
     : t('common.loading');
   return (
     <>
-      <ChipBar>
+      <FooterChips>
         {HEAT_PERIODS.map((option) => (
           <Chip
             key={option}
@@ -41,7 +42,7 @@ export function HeatmapControls({ isMember, period, setPeriod, data, error }: Ad
             onPress={() => setPeriod(option)}
           />
         ))}
-      </ChipBar>
+      </FooterChips>
       <Text
         variant="caption"
         color={error ? 'danger' : 'textSoft'}

@@ -15,7 +15,7 @@ import { RegionGuidedTours } from '@/components/marketplace/RegionGuidedTours';
 import { RegionPodcasts } from '@/components/podcasts/RegionPodcasts';
 import { AddToTourButton } from '@/components/tours/AddToTourButton';
 import { Banner } from '@/components/ui/Banner';
-import { Column } from '@/components/ui/Layout';
+import { Column, Inline } from '@/components/ui/Layout';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -58,8 +58,14 @@ export function WineryPage({ winery, region }: { winery: Winery; region: Region 
       {listed ? (
         <Column>
           <CheckInButton wineryId={id} />
-          <BookTastingButton wineryId={id} />
-          <SaveForLaterButton wineryId={id} />
+          <Inline align="flex-start">
+            <Column grow>
+              <BookTastingButton wineryId={id} />
+            </Column>
+            <Column grow>
+              <SaveForLaterButton wineryId={id} />
+            </Column>
+          </Inline>
           {!routable && (
             <Banner icon="route" tone="neutral" message={t('explore.winery.offRoad')} />
           )}

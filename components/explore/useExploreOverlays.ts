@@ -1,14 +1,13 @@
 import { useMemo } from 'react';
 
+import { regionShapes } from '@/components/catalogue/regionShapes';
 import type { MapPin } from '@/components/map/mapTypes';
 import type { Winery } from '@/core/api/catalogue';
-import { boxOfRegion } from '@/core/catalogue/featured';
-import { centreOf } from '@/core/maps/box';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useVisitedWineryIds } from '@/hooks/useVisitedWineryIds';
 import { useDraft } from '@/stores/draft';
 
-/** Pins for `wineries`, gold once visited; the draft's stops, whatever the filters; and the regions. */
+/** Pins for `wineries`, green once visited; the draft's stops, whatever the filters; and the regions. */
 export function useExploreOverlays(wineries: Winery[], regionId: string | undefined) {
   const catalogue = useCatalogue();
   const visitedIds = useVisitedWineryIds();
@@ -22,7 +21,7 @@ export function useExploreOverlays(wineries: Winery[], regionId: string | undefi
         name,
         lat,
         lng,
-        tone: visitedIds.has(id) ? 'gold' : 'wine',
+        tone: visitedIds.has(id) ? 'brand' : 'wine',
       }));
     const stops = stopIds.flatMap((id, index) => {
       const winery = catalogue.wineryById.get(id);
@@ -31,17 +30,10 @@ export function useExploreOverlays(wineries: Winery[], regionId: string | undefi
     return [...loose, ...stops];
   }, [catalogue, wineries, stopIds, visitedIds]);
 
-  const regionShapes = useMemo(() => {
-    const regions = catalogue.regions.filter(({ id }) => !regionId || id === regionId);
-    return {
-      areas: regions.map(({ id, bounds }) => ({ id, outline: bounds })),
-      captions: regions.map((region) => ({
-        id: region.id,
-        text: region.name,
-        ...centreOf(boxOfRegion(catalogue, region)),
-      })),
-    };
-  }, [catalogue, regionId]);
+  const shapes = useMemo(
+    () => regionShapes(catalogue, (id) => !regionId || id === regionId),
+    [catalogue, regionId],
+  );
 
-  return { pins, ...regionShapes };
+  return { pins, ...shapes };
 }

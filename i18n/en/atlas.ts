@@ -104,7 +104,7 @@ export const atlas = {
   saved: {
     title: 'Saved for later',
     emptyTitle: 'Nothing saved yet',
-    empty: 'Tap “Save for later” on a winery, and your next trip will go there first.',
+    empty: 'Tap “Save” on a winery, and your next trip will go there first.',
   },
   export: {
     title: 'Export my visits',

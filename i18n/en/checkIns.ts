@@ -3,8 +3,8 @@ export const checkIns = {
   checkInAt: 'Check in at {{winery}}',
   visitedToday: 'You were here today',
   lastVisit: 'Last visit: {{day}}',
-  saveForLater: 'Save for later',
-  savedForLater: 'Saved for later',
+  saveForLater: 'Save',
+  savedForLater: 'Saved',
   waiting: 'Waiting to sync',
   waitingDetail:
     'It’s safe on this phone, and will be sent with its original time once there’s a signal.',

@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AtlasMap, type MapLayer } from '@/components/atlas/AtlasMap';
+import { FooterChips } from '@/components/atlas/FooterChips';
 import { HeatmapControls } from '@/components/atlas/HeatmapControls';
 import { LayerSwitch } from '@/components/atlas/LayerSwitch';
 import { MapLegend } from '@/components/atlas/MapLegend';
-import { Chip, ChipBar } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/Chip';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { boxAround } from '@/core/maps/box';
@@ -26,7 +27,7 @@ export default function MyMap() {
   const controls = (
     <>
       {new Set(shown.map((place) => place.regionId)).size > 1 && (
-        <ChipBar>
+        <FooterChips>
           {[{ regionId: undefined, name: t('atlas.map.everywhere') }, ...regions].map((region) => (
             <Chip
               key={region.regionId ?? ''}
@@ -35,7 +36,7 @@ export default function MyMap() {
               onPress={() => setRegionId(region.regionId)}
             />
           ))}
-        </ChipBar>
+        </FooterChips>
       )}
       {layer === 'heat' && <HeatmapControls {...advanced} />}
       <LayerSwitch value={layer} onChange={setLayer} />
