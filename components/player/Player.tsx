@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CheckInButton } from '@/components/checkIns/CheckInButton';
 import { LegCard } from '@/components/player/LegCard';
 import { LocationNotice } from '@/components/player/LocationNotice';
 import { PacePicker } from '@/components/player/PacePicker';
@@ -43,7 +44,7 @@ export function Player({ tour }: { tour: ActiveTour }) {
 
 function StopActions({ tour: { plan, state } }: { tour: ActiveTour }) {
   const { t } = useTranslation();
-  if (state.visit) return null;
+  if (state.visit) return <CheckInButton wineryId={state.visit.stopId} />;
   const next = stopOf(plan, currentLeg(state)?.toId);
   if (!next) return null;
   const { id: stopId, name } = next;

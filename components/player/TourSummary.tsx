@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StoryRow } from '@/components/catalogue/StoryRow';
+import { ConfirmStays } from '@/components/checkIns/ConfirmStays';
 import { TranscriptSheet } from '@/components/player/StoryCard';
 import { RouteMap } from '@/components/tours/RouteMap';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -74,6 +75,7 @@ export function TourSummary({ recap }: { recap: Recap }) {
           label={t('player.summary.heard')}
         />
       </Inline>
+      <ConfirmStays stays={recap.stays} />
       <RouteMap stops={plan.stops} legs={legs} />
       <Section title={t('player.summary.stops')}>
         <View>
