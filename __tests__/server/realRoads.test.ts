@@ -13,11 +13,13 @@ import { importRoads } from '@/server/features/roads/importRoads';
 import { roadService } from '@/server/features/roads/service';
 import { STARTER_CONTENT_DIR } from '@/server/paths';
 
+import { clip } from '../core/support/tinyTours';
 import { addRegion, addWinery } from './support/places';
 import { startTestServer, type TestServer, type TestUser } from './support/testServer';
 
-const { REAL_DATA_DIR = '' } = process.env;
+const REAL_DATA_DIR = process.env.REAL_DATA_DIR ?? '';
 const REGIONS = ['nz-marlborough', 'au-yarra-valley', 'us-napa-valley', 'za-stellenbosch'];
+const LONG_ENOUGH_S = 150;
 const BELIEVABLE_KMH = { drive: [35, 85], bike: [11, 21] };
 
 describe.skipIf(!REAL_DATA_DIR)('real roads (skipped unless REAL_DATA_DIR is set)', () => {
@@ -87,6 +89,41 @@ describe.skipIf(!REAL_DATA_DIR)('real roads (skipped unless REAL_DATA_DIR is set
       },
     );
   });
+
+  test.each([15, 50, 80, 100])(
+    'at %i km/h, 19 in 20 arrival stories end 5–60 s before the gate',
+    async (kmh) => {
+      const speedMps = kmh / 3.6;
+      const marginsS: number[] = [];
+      for (const regionId of REGIONS) {
+        const { reached } = await wineriesOf(regionId);
+        for (const [seed, to] of reached.slice(1, 31).entries()) {
+          const stopIds = [reached[seed]?.id ?? '', to.id];
+          const mode = kmh < 20 ? 'bike' : 'drive';
+          const plan = await editor
+            .call(planTour, { body: { mode, loop: false, stopIds } })
+            .catch(() => undefined);
+          if (!plan || plan.totalDistanceM / speedMps < LONG_ENOUGH_S) continue;
+          const story = clip('story', [0], {
+            kind: 'arrival',
+            wineryId: to.id,
+            triggerLat: to.lat,
+            triggerLng: to.lng,
+            durationS: 25 + (seed % 4) * 10,
+          });
+          const { plays } = playFixes(
+            { ...plan, clips: [story] },
+            simulateTrip(plan.legs, { speedMps, noiseM: 8, seed }),
+          );
+          marginsS.push(plan.totalDistanceM / speedMps - (plays[0]?.endS ?? Infinity));
+        }
+      }
+      const onTime = marginsS.filter((marginS) => marginS >= 5 && marginS <= 60);
+      console.log(`${kmh} km/h: ${onTime.length} of ${marginsS.length} on time`);
+      expect(marginsS.length).toBeGreaterThan(50);
+      expect(onTime.length / marginsS.length).toBeGreaterThanOrEqual(0.95);
+    },
+  );
 
   test('a stop with no road near it is named', async () => {
     const { reached, stranded } = await wineriesOf('nz-marlborough');

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MatchingDepartures } from '@/components/marketplace/MatchingDepartures';
 import { LocationNotice } from '@/components/player/LocationNotice';
 import { describeObstacle } from '@/components/player/obstacles';
 import { RouteNotices } from '@/components/tours/RouteNotices';
@@ -68,6 +69,7 @@ export function BeforeYouGo({ plan }: { plan: TourPlan }) {
             />
           ))}
         </RowGroup>
+        {driver === 'guided' && <MatchingDepartures stopIds={plan.stopIds} />}
         {driver === 'guided' && (
           <Button
             kind="secondary"

@@ -77,11 +77,13 @@ function WayAhead({ tour: { plan, state } }: { tour: ActiveTour }) {
           {isOnRoad(state) ? t('player.leg.about', { time }) : t('player.leg.toGo')}
         </Text>
       </Inline>
-      <ProgressBar
-        label={t('player.leg.progress')}
-        fraction={shareOfLegDone(plan, state)}
-        color="gold"
-      />
+      {isOnRoad(state) && (
+        <ProgressBar
+          label={t('player.leg.progress')}
+          fraction={shareOfLegDone(plan, state)}
+          color="gold"
+        />
+      )}
       {turn && (
         <Inline>
           <Icon name="directions" size={18} color="gold" />

@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { MapCanvas } from '@/components/map/MapCanvas';
-import { radius, space } from '@/constants/theme';
+import { radius } from '@/constants/theme';
 import type { Leg, Stop } from '@/core/engine/types';
 import type { Position } from '@/core/geo/distance';
 import { decodePath } from '@/core/geo/path';
 import { boxAround } from '@/core/maps/box';
 import { ORIGIN_ID } from '@/core/tours/rules';
-
-const ROOM_FOR_NAMES = { bottom: space.lg };
 
 type RouteMapProps = { stops: readonly Stop[]; legs: readonly Leg[]; traveller?: Position };
 
@@ -32,7 +30,6 @@ export function RouteMap({ stops, legs, traveller }: RouteMapProps) {
     <MapCanvas
       label={t('tours.builder.map')}
       interactive={false}
-      insets={ROOM_FOR_NAMES}
       traveller={traveller}
       style={styles.map}
       {...shapes}

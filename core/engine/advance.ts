@@ -15,11 +15,11 @@ import {
 import { currentLeg, legTally } from '@/core/engine/standing';
 import { readFix } from '@/core/engine/track';
 import { clipOf, fillSilence, triggerByRadius, triggerByTiming } from '@/core/engine/triggers';
-import { STALE_FIX_MS, TOUR_LIFETIME_MS } from '@/core/engine/tuning';
+import { STALE_FIX_MS } from '@/core/engine/tuning';
 import type { Command, Course, Fix, Step, TourEvent, TourState } from '@/core/engine/types';
 import { arriveAt, watchStops } from '@/core/engine/visits';
 import { metresBetween } from '@/core/geo/distance';
-import { ORIGIN_ID, statusOnEnding } from '@/core/tours/rules';
+import { ORIGIN_ID, statusOnEnding, TOUR_LIFE_MS } from '@/core/tours/rules';
 
 export type TourOptions = { isPreview?: boolean; speaksDirections?: boolean };
 
@@ -67,7 +67,7 @@ export function advance(
 
   // Nothing sounded while the process was dead, so a story is held at the last saved moment.
   if (event.type === 'restored') pause(step);
-  const deadline = state.startedAt + TOUR_LIFETIME_MS;
+  const deadline = state.startedAt + TOUR_LIFE_MS;
   state.now = Math.min(deadline, Math.max(state.now, event.at));
   if (state.now === deadline || event.type === 'end') {
     endTour(step);

@@ -1,8 +1,9 @@
 import { headingBetween, lineOf, matchToLine } from '@/core/engine/line';
 import { currentLeg, isOffRoute, isOnRoad, metresLeft } from '@/core/engine/standing';
-import { SECOND, SLOW_MPS } from '@/core/engine/tuning';
+import { SLOW_MPS } from '@/core/engine/tuning';
 import type { Fix, Progress, Prompt, Step, TourState } from '@/core/engine/types';
 import { metresBetween } from '@/core/geo/distance';
+import { SECOND_MS } from '@/core/time/zones';
 
 const ROAD_TOLERANCE_M = 45;
 /** A fix less sure than this cannot put anyone off route. */
@@ -11,7 +12,7 @@ const LOOK_BACK_M = 60;
 const LOOK_AHEAD_M = 200;
 /** Car parks and driveways are rarely on the map. */
 const GROUNDS_M = 200;
-const REROUTE_EVERY_MS = 30 * SECOND;
+const REROUTE_EVERY_MS = 30 * SECOND_MS;
 const TURN_NOTICE = { seconds: 12, leastM: 50 };
 
 export const NO_PROGRESS: Progress = {

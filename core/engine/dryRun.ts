@@ -1,8 +1,9 @@
 import { advance, beginTour, type TourOptions } from '@/core/engine/advance';
 import { clipOf } from '@/core/engine/triggers';
-import { PROMPT_S, SECOND } from '@/core/engine/tuning';
+import { PROMPT_S } from '@/core/engine/tuning';
 import type { Command, Course, Fix, Happening, TourEvent } from '@/core/engine/types';
 import type { Position } from '@/core/geo/distance';
+import { SECOND_MS } from '@/core/time/zones';
 
 /** One telling of a story, in seconds from the start, with any spoken turns that cut into it. */
 export type Telling = {
@@ -20,7 +21,7 @@ export function createDryRun(course: Course, startAt: number, options?: TourOpti
   const plays: Telling[] = [];
   const arrivals: { stopId: string; atS: number }[] = [];
   const commands: (Command & { atS: number })[] = [];
-  const clockS = () => (state.now - startAt) / SECOND;
+  const clockS = () => (state.now - startAt) / SECOND_MS;
 
   function dispatch(event: TourEvent): void {
     const { legIndex, story } = state;
@@ -40,12 +41,12 @@ export function createDryRun(course: Course, startAt: number, options?: TourOpti
     if (command.type === 'stopStory' || command.type === 'stopSpeech') soundEnds = null;
     if (command.type === 'stopStory' && latest) latest.endS = clockS();
     if (command.type === 'speak') {
-      soundEnds = { type: 'speechFinished', at: state.now + PROMPT_S * SECOND };
+      soundEnds = { type: 'speechFinished', at: state.now + PROMPT_S * SECOND_MS };
     }
     if (command.type === 'playStory') {
       const { clipId, fromS } = command;
       const leftS = Math.max(0, (clipOf(course, clipId)?.durationS ?? 0) - fromS);
-      soundEnds = { type: 'storyFinished', clipId, at: state.now + leftS * SECOND };
+      soundEnds = { type: 'storyFinished', clipId, at: state.now + leftS * SECOND_MS };
       if (!isResuming || latest?.clipId !== clipId) {
         plays.push({ clipId, startS: clockS(), endS: clockS(), position: state.track?.fix });
       }

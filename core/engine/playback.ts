@@ -1,13 +1,14 @@
 import { hasHeard, isParked, storyPositionS } from '@/core/engine/standing';
 import { clipOf, isBehind } from '@/core/engine/triggers';
-import { BEHIND_M, REWIND_S, SECOND } from '@/core/engine/tuning';
+import { BEHIND_M, REWIND_S } from '@/core/engine/tuning';
 import type { Step, Story, TourState } from '@/core/engine/types';
 import { metresBetween } from '@/core/geo/distance';
+import { SECOND_MS } from '@/core/time/zones';
 
 const MAX_FAILURES = 3;
-const WATCHDOG_MS = { start: 6 * SECOND, overrun: 10 * SECOND, speech: 20 * SECOND };
-const RETRY_AFTER_MS = 4 * SECOND;
-const PROMPT_KEEPS_MS = { turn: 10 * SECOND, other: 90 * SECOND };
+const WATCHDOG_MS = { start: 6 * SECOND_MS, overrun: 10 * SECOND_MS, speech: 20 * SECOND_MS };
+const RETRY_AFTER_MS = 4 * SECOND_MS;
+const PROMPT_KEEPS_MS = { turn: 10 * SECOND_MS, other: 90 * SECOND_MS };
 
 /** The one place that starts sound, and only into silence: so nothing ever overlaps. */
 export function startWhatIsDue(step: Step): void {
@@ -70,7 +71,8 @@ export function runWatchdog(step: Step): void {
 
   const overrunS = storyPositionS(state) - (clipOf(course, story.clipId)?.durationS ?? 0);
   if (story.status === 'starting' && now - story.since > WATCHDOG_MS.start) failStory(step);
-  else if (story.status === 'playing' && overrunS * SECOND > WATCHDOG_MS.overrun) dropStory(step);
+  else if (story.status === 'playing' && overrunS * SECOND_MS > WATCHDOG_MS.overrun)
+    dropStory(step);
   else if (story.status === 'interrupted' && track) {
     // One phone call must not silence the rest of the day.
     if (!story.interruptedAt) state.story = { ...story, interruptedAt: track.fix };

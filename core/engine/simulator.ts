@@ -1,7 +1,7 @@
 import { lineOf, positionAt } from '@/core/engine/line';
-import { SECOND } from '@/core/engine/tuning';
 import type { Fix, Leg } from '@/core/engine/types';
 import { moveBy } from '@/core/geo/distance';
+import { SECOND_MS } from '@/core/time/zones';
 
 const CLEAR_SKY_ACCURACY_M = 5;
 /** A phone's speedometer is far steadier than its position. */
@@ -42,7 +42,7 @@ export function simulateTrip(legs: readonly Road[], options: TripOptions = {}): 
     const speedMps = options.speedMps ?? averageSpeed(leg);
     const seconds = lineOf(leg).lengthM / speedMps + stayS;
     for (let elapsedS = 0; elapsedS < seconds + intervalS; elapsedS += intervalS) {
-      const at = startAt + fixes.length * intervalS * SECOND;
+      const at = startAt + fixes.length * intervalS * SECOND_MS;
       const fix = fixAlong(leg, elapsedS * speedMps, speedMps, at);
       if (!fix) break;
       fixes.push(noiseM ? blur(fix, noiseM, gaussian) : fix);

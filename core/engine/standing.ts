@@ -1,11 +1,12 @@
 import { lineOf } from '@/core/engine/line';
-import { MOVING_MPS, SECOND, STALE_FIX_MS } from '@/core/engine/tuning';
+import { MOVING_MPS, STALE_FIX_MS } from '@/core/engine/tuning';
 import type { Course, Leg, Stop, TourState } from '@/core/engine/types';
 import { metresBetween } from '@/core/geo/distance';
+import { SECOND_MS } from '@/core/time/zones';
 import { ORIGIN_ID } from '@/core/tours/rules';
 
 const OFF_ROUTE_FIXES = 3;
-const PARKED_AFTER_MS = 120 * SECOND;
+const PARKED_AFTER_MS = 120 * SECOND_MS;
 
 /** Undefined once the last stop is reached. */
 export function currentLeg(state: TourState): Leg | undefined {
@@ -57,7 +58,7 @@ export function isParked({ visit, track, legIndex }: TourState): boolean {
 
 export function storyPositionS({ story, now }: TourState): number {
   if (!story) return 0;
-  return story.positionS + (story.status === 'playing' ? (now - story.since) / SECOND : 0);
+  return story.positionS + (story.status === 'playing' ? (now - story.since) / SECOND_MS : 0);
 }
 
 export function hasHeard(state: TourState, clipId: string): boolean {

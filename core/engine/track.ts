@@ -1,13 +1,14 @@
-import { MAX_BELIEVABLE_MPS, SECOND } from '@/core/engine/tuning';
+import { MAX_BELIEVABLE_MPS } from '@/core/engine/tuning';
 import type { Fix, Track } from '@/core/engine/types';
 import { metresBetween } from '@/core/geo/distance';
+import { SECOND_MS } from '@/core/time/zones';
 
 const WORST_ACCURACY_M = 100;
-const SPEED_WINDOW_MS = 6 * SECOND;
+const SPEED_WINDOW_MS = 6 * SECOND_MS;
 const REST_RADIUS_M = 50;
-const CLOSE_FIXES = { ms: 60 * SECOND, metres: 1000 };
+const CLOSE_FIXES = { ms: 60 * SECOND_MS, metres: 1000 };
 /** Ignored fixes that agree for this long were right, and the last accepted one was not. */
-const DOUBT_SETTLES = { ms: 8 * SECOND, fixes: 3 };
+const DOUBT_SETTLES = { ms: 8 * SECOND_MS, fixes: 3 };
 
 export type Reading = {
   track: Track | null;
@@ -53,7 +54,7 @@ function follow(earlier: Fix[], rest: Fix, fix: Fix, isLate: boolean): Track {
 }
 
 function speedBetween(from: Fix, to: Fix): number {
-  return metresBetween(from, to) / ((to.at - from.at) / SECOND);
+  return metresBetween(from, to) / ((to.at - from.at) / SECOND_MS);
 }
 
 function isReachable(from: Fix, to: Fix): boolean {

@@ -1,9 +1,10 @@
 import { speaksTurns } from '@/core/engine/directions';
 import { currentLeg, hasHeard, isOnRoad, metresLeft, storyPositionS } from '@/core/engine/standing';
-import { BEHIND_M, PROMPT_S, REWIND_S, SECOND, SLOW_MPS } from '@/core/engine/tuning';
+import { BEHIND_M, PROMPT_S, REWIND_S, SLOW_MPS } from '@/core/engine/tuning';
 import type { Clip, Course, Step, TourState } from '@/core/engine/types';
 import { metresBetween, type Position } from '@/core/geo/distance';
 import { nearestOnSegment } from '@/core/geo/path';
+import { SECOND_MS } from '@/core/time/zones';
 import { DEFAULT_TRIGGER_RADIUS_M } from '@/core/tours/rules';
 
 /** Seconds between an arrival story's last word and the gate. */
@@ -73,7 +74,7 @@ export function fillSilence(step: Step): void {
   const { course, state } = step;
   const { track } = state;
   const speedMps = track?.speedMps ?? 0;
-  const silentS = (state.now - (state.lastStoryAt ?? state.startedAt)) / SECOND;
+  const silentS = (state.now - (state.lastStoryAt ?? state.startedAt)) / SECOND_MS;
   const isLong = silentS >= (state.lastStoryAt === null ? SILENCE_S.opening : SILENCE_S.long);
   const isBusy = state.story || state.queue.length > 0 || state.isPaused || state.visit;
   if (!track || !isLong || isBusy || speedMps < SLOW_MPS[course.mode]) return;

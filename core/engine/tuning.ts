@@ -1,6 +1,6 @@
+import { SECOND_MS } from '@/core/time/zones';
 import type { TourMode } from '@/core/tours/rules';
 
-export const SECOND = 1000;
 export const KMH = 1 / 3.6;
 
 export const MAX_BELIEVABLE_MPS = 130 * KMH;
@@ -11,9 +11,8 @@ export const SLOW_MPS: Record<TourMode, number> = { drive: MOVING_MPS, bike: 5 *
 /** A waiting story is missed once its place is this far behind. */
 export const BEHIND_M: Record<TourMode, number> = { drive: 1000, bike: 300 };
 
-export const TOUR_LIFETIME_MS = 24 * 3600 * SECOND;
 /** A fix older than this says little about where the traveller is now. */
-export const STALE_FIX_MS = 30 * SECOND;
+export const STALE_FIX_MS = 30 * SECOND_MS;
 
 /** How long a spoken prompt is expected to take. */
 export const PROMPT_S = 4;

@@ -2,10 +2,11 @@ import { NO_PROGRESS, say } from '@/core/engine/directions';
 import { announceNextStop, dropStop, isWayHome, legTo, visitNext } from '@/core/engine/itinerary';
 import { lineOf } from '@/core/engine/line';
 import { currentLeg, isOnRoad, metresLeft, stopOf } from '@/core/engine/standing';
-import { SECOND, SLOW_MPS } from '@/core/engine/tuning';
+import { SLOW_MPS } from '@/core/engine/tuning';
 import type { Course, Fix, Leg, Step, Track } from '@/core/engine/types';
 import { metresBetween, type Position } from '@/core/geo/distance';
 import { nearestOnSegment } from '@/core/geo/path';
+import { SECOND_MS } from '@/core/time/zones';
 import { ORIGIN_ID } from '@/core/tours/rules';
 
 const NEAR_M = 100;
@@ -14,8 +15,8 @@ const LAST_STRETCH_M = 250;
 const LEAVE_M = 120;
 /** Further than a stroll round the grounds. */
 const GONE_M = 400;
-const SETTLED_MS = 90 * SECOND;
-const NEXT_DOOR = { metres: 250, afterMs: 15 * SECOND };
+const SETTLED_MS = 90 * SECOND_MS;
+const NEXT_DOOR = { metres: 250, afterMs: 15 * SECOND_MS };
 
 /** Notices the traveller reaching a stop, staying at it and leaving it. */
 export function watchStops(step: Step, track: Track): void {

@@ -1,10 +1,10 @@
 import type { Finding } from '@/core/api/rehearsalStaff';
 import { playFixes, type DryRun } from '@/core/engine/dryRun';
 import { simulateTrip } from '@/core/engine/simulator';
-import { SECOND } from '@/core/engine/tuning';
 import type { Clip, Course, Fix, Leg, Stop } from '@/core/engine/types';
 import { metresBetween } from '@/core/geo/distance';
 import { encodePath } from '@/core/geo/path';
+import { SECOND_MS } from '@/core/time/zones';
 import { triggerOf, triggerRadiusOf } from '@/core/tours/clipPlace';
 import type { TourMode } from '@/core/tours/rules';
 
@@ -34,7 +34,7 @@ export function rehearse(approach: Approach): { findings: Finding[]; reachedClip
   const { from, to, leg } = approach;
   const fixes = simulateTrip([leg], { stayS: 10 });
   const run = playFixes({ ...approach, stops: [from, to], legs: [leg] }, fixes);
-  const gateS = (fixes.find(({ speedMps }) => speedMps === 0)?.at ?? 0) / SECOND;
+  const gateS = (fixes.find(({ speedMps }) => speedMps === 0)?.at ?? 0) / SECOND_MS;
   const trip = { ...approach, fixes, run, gateS };
   const troubles = [
     ...approach.clips.flatMap((clip) => troubleWith(trip, clip) ?? []),
@@ -75,7 +75,7 @@ function troubleWith(trip: Trip, clip: TitledClip): Trouble | undefined {
   }
 
   const inside = fixes.find((fix) => metresBetween(fix, at) <= triggerRadiusOf(clip, mode));
-  const dueS = inside ? inside.at / SECOND : (play?.startS ?? 0);
+  const dueS = inside ? inside.at / SECOND_MS : (play?.startS ?? 0);
   if (play && play.startS - dueS <= TOLERABLE_WAIT_S) return undefined;
   const ahead = run.plays.find(
     (other) => other !== play && other.endS > dueS && other.startS < (play?.startS ?? Infinity),
@@ -90,7 +90,7 @@ function silences({ run: { plays }, fixes, gateS, mode }: Trip): Trouble[] {
   return ends.flatMap((untilS, index) => {
     const fromS = plays[index - 1]?.endS ?? 0;
     if (untilS - fromS < LONG_SILENCE_S[mode]) return [];
-    const stretch = fixes.filter(({ at }) => at >= fromS * SECOND && at <= untilS * SECOND);
+    const stretch = fixes.filter(({ at }) => at >= fromS * SECOND_MS && at <= untilS * SECOND_MS);
     const at = stretch[Math.floor(stretch.length / 2)];
     return at ? [{ kind: 'silence', at, clips: [], seconds: untilS - fromS, stretch }] : [];
   });

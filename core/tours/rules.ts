@@ -1,3 +1,5 @@
+import { DAY_MS } from '@/core/time/zones';
+
 export const TOUR_MODES = ['drive', 'bike'] as const;
 export const TOUR_STATUSES = ['draft', 'active', 'completed', 'abandoned'] as const;
 
@@ -11,6 +13,8 @@ export const BIKE_LOOP_LIMIT_M = 60_000;
 export const MAX_ROAD_GAP_M = 1000;
 export const FREE_STARTS_PER_MONTH = 3;
 export const MAX_DRAFTS = 100;
+/** An active tour closes by itself this long after its start. */
+export const TOUR_LIFE_MS = DAY_MS;
 export const COMPLETED_SHARE_OF_LEGS = 0.8;
 export const DEFAULT_TRIGGER_RADIUS_M: Record<TourMode, number> = { drive: 400, bike: 150 };
 

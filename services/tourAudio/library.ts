@@ -1,10 +1,10 @@
+import { DAY_MS } from '@/core/time/zones';
 import { serverUrl } from '@/services/api';
 import { fileUri, listFiles, readText, removeFile, writeText } from '@/services/files';
 import { fetchVerified, type AudioFile } from '@/services/tourAudio/fetchVerified';
 
 const FOLDER = 'tour-audio';
 const CLAIMS_FILE = 'tour/audio-claims-v1.json';
-const DAY_MS = 86_400_000;
 const KEEP_MS = { ahead: 30 * DAY_MS, afterTour: DAY_MS };
 const AT_ONCE = 3;
 const TRIES = 2;

@@ -1,6 +1,7 @@
 import { currentLeg } from '@/core/engine/standing';
-import { SECOND, STALE_FIX_MS } from '@/core/engine/tuning';
+import { STALE_FIX_MS } from '@/core/engine/tuning';
 import type { Fix } from '@/core/engine/types';
+import { SECOND_MS } from '@/core/time/zones';
 import { checkNarration, playPressed } from '@/services/audio/narration';
 import { isInForeground, onForeground } from '@/services/foreground';
 import { listenToFixes } from '@/services/location/tracking';
@@ -15,9 +16,9 @@ import { refreshLocationAccess } from '@/stores/location';
 import { usePreferences } from '@/stores/preferences';
 import { onAccountLeft } from '@/stores/session';
 
-const TICK_MS = 5 * SECOND;
+const TICK_MS = 5 * SECOND_MS;
 /** Longer than any lunch: the tour was forgotten, and should stop draining the battery. */
-const FORGOTTEN_MS = 4 * 3600 * SECOND;
+const FORGOTTEN_MS = 4 * 3600 * SECOND_MS;
 
 let lastSignOfGps = 0;
 let ticker: ReturnType<typeof setInterval> | undefined;

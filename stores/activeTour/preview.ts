@@ -4,8 +4,8 @@ import type { TourPlan } from '@/core/api/tours';
 import { beginTour } from '@/core/engine/advance';
 import { averageSpeed, fixAlong } from '@/core/engine/simulator';
 import { currentLeg } from '@/core/engine/standing';
-import { SECOND } from '@/core/engine/tuning';
 import type { Leg, TourState } from '@/core/engine/types';
+import { SECOND_MS } from '@/core/time/zones';
 import { dispatch } from '@/stores/activeTour/runtime';
 import { underWay, useActiveTour } from '@/stores/activeTour/store';
 import { usePreferences } from '@/stores/preferences';
@@ -35,13 +35,13 @@ export function startPreview(plan: TourPlan): void {
   const moveOn = createTraveller();
   let lastFrameAt = Date.now();
   frames = setInterval(() => {
-    let realMs = Math.min(Date.now() - lastFrameAt, 4 * SECOND);
+    let realMs = Math.min(Date.now() - lastFrameAt, 4 * SECOND_MS);
     lastFrameAt = Date.now();
     // A second of the journey at a time, so that the pace drops the moment a story begins.
     for (let tour = underWay(); tour?.state.isPreview && realMs > 0; tour = underWay()) {
       if (tour.state.isPaused) return;
       const pace = paceFor(tour.state);
-      const journeyMs = Math.min(SECOND, Math.ceil(realMs * pace));
+      const journeyMs = Math.min(SECOND_MS, Math.ceil(realMs * pace));
       moveOn(tour.state, journeyMs);
       realMs -= journeyMs / pace;
     }
@@ -75,7 +75,7 @@ function createTraveller() {
 
     const isListening = state.visit && state.legIndex > 1 && (state.story ?? state.speech);
     const speedMps = isListening || !state.track ? 0 : Math.max(LEAST_SPEED_MPS, averageSpeed(leg));
-    alongM += (speedMps * journeyMs) / SECOND;
+    alongM += (speedMps * journeyMs) / SECOND_MS;
     const fix = fixAlong(leg, alongM, speedMps, at);
     dispatch({ type: 'fixes', fixes: fix ? [fix] : [] }, at);
   };

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { GuidedToursHome } from '@/components/marketplace/GuidedToursHome';
 import { AudioToursHome } from '@/components/tours/AudioToursHome';
 import { Screen } from '@/components/ui/Screen';
 import { Segmented } from '@/components/ui/Segmented';
@@ -23,7 +24,7 @@ export default function ToursTab() {
           ]}
         />
       </View>
-      {kind === 'audio' && <AudioToursHome />}
+      {kind === 'guided' ? <GuidedToursHome /> : <AudioToursHome />}
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WineryPicker } from '@/components/catalogue/WineryPicker';
+import { MatchingDepartures } from '@/components/marketplace/MatchingDepartures';
 import { DownloadAheadButton } from '@/components/player/DownloadAheadButton';
 import { Itinerary } from '@/components/tours/Itinerary';
 import { RouteMap } from '@/components/tours/RouteMap';
@@ -50,6 +51,7 @@ export default function TourBuilder() {
               {plan?.roads === 'simplified' && (
                 <Banner tone="neutral" message={t('tours.notices.simplified')} />
               )}
+              <MatchingDepartures stopIds={stopIds} />
             </>
           }
         />

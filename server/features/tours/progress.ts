@@ -3,10 +3,9 @@ import type { z } from 'zod';
 
 import type { User } from '@/core/api/accounts';
 import type { reportProgress } from '@/core/api/tours';
-import { TOUR_LIFETIME_MS } from '@/core/engine/tuning';
 import { found, Refusal } from '@/core/refusal';
 import { isoAfter } from '@/core/time/zones';
-import { statusOnEnding } from '@/core/tours/rules';
+import { statusOnEnding, TOUR_LIFE_MS } from '@/core/tours/rules';
 import type { Context } from '@/server/context';
 import { onlyRow, type Db } from '@/server/db/database';
 import { clipPlays, tours, type TourRow } from '@/server/db/schema/tours';
@@ -77,7 +76,7 @@ export async function recordProgress(
 export async function closeForgottenTours(ctx: Context): Promise<void> {
   const isForgotten = and(
     eq(tours.status, 'active'),
-    lte(tours.startedAt, isoAfter(ctx.now(), -TOUR_LIFETIME_MS)),
+    lte(tours.startedAt, isoAfter(ctx.now(), -TOUR_LIFE_MS)),
   );
   for (const { id, userId } of await ctx.db.select().from(tours).where(isForgotten)) {
     await changeTours(ctx, userId, async (tx) => {
@@ -85,8 +84,7 @@ export async function closeForgottenTours(ctx: Context): Promise<void> {
         .select()
         .from(tours)
         .where(and(eq(tours.id, id), isForgotten));
-      if (tour?.startedAt)
-        await closeTour(ctx, tx, tour, isoAfter(tour.startedAt, TOUR_LIFETIME_MS));
+      if (tour?.startedAt) await closeTour(ctx, tx, tour, isoAfter(tour.startedAt, TOUR_LIFE_MS));
     });
   }
 }
