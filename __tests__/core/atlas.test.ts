@@ -181,11 +181,11 @@ describe('the next trip', () => {
       door('b', 4),
       door('far', 90),
     ]);
-    expect(trip).toEqual({ stopIds: ['b', 'a'], day: '2027-01-04' });
+    expect(trip).toEqual({ stopIds: ['b', 'a'], day: '2027-01-04', startTime: '11:00' });
   });
 
   test('is for a later day when it is late, or when too few doors open today', () => {
-    const later = { day: '2027-01-05', startTime: '10:00' };
+    const later = { day: '2027-01-05', startTime: '11:00' };
     expect(plan([door('a', 0), door('b', 1)], '2027-01-04T19:00:00+13:00')).toMatchObject(later);
     expect(plan([door('a', 0), door('b', 1, { schedule: SHUT_ON_MONDAY })])).toMatchObject(later);
   });
@@ -193,6 +193,23 @@ describe('the next trip', () => {
   test('starts at a saved winery and stops at five', () => {
     const doors = [...'abcdefgh'].map((id, km) => door(id, km));
     expect(plan(doors, MONDAY_MORNING, ['h'])?.stopIds).toEqual([...'hgfed']);
+  });
+
+  test('takes each door only if it is open when its turn comes', () => {
+    const open = (from: number, to: number) => ({
+      schedule: {
+        firstDay: 0,
+        pattern: '0000000',
+        days: [{ open: [[from * 60, to * 60]], unsure: false }],
+      },
+    });
+    const early = [...'abcde'].map((id, km) => door(id, km, open(10, 16)));
+    expect(plan(early, '2027-01-04T14:00:00+13:00')).toEqual({
+      stopIds: ['c', expect.any(String)],
+      day: '2027-01-04',
+    });
+    const late = [door('a', 0, open(13, 18)), door('b', 1, open(13, 18))];
+    expect(plan(late)).toMatchObject({ day: '2027-01-04', startTime: '13:00' });
   });
 
   test('needs two doors', () => {

@@ -1,20 +1,22 @@
 import type { Winery } from '@/core/api/catalogue';
 import {
   DAYS_A_WEEK,
-  hoursOnDay,
   localClock,
+  stateOnClock,
   wallTime,
   type LocalClock,
 } from '@/core/catalogue/hours';
 import { metresBetween, type Position } from '@/core/geo/distance';
 import type { Moment } from '@/core/time/zones';
+import { chainFrom } from '@/core/tours/chain';
+import { DEFAULT_STAY_MINUTES } from '@/core/tours/dayPlan';
 import { MIN_STOPS } from '@/core/tours/rules';
 
 const STOPS_IN_A_DAY = 5;
 const LONGEST_HOP_M = 30_000;
-const FIRST_TASTING_MINUTE = 10 * 60;
-const LATEST_START_MINUTE = 14 * 60;
-const SHORTEST_VISIT_MINUTES = 60;
+const START_MINUTE = { earliest: 11 * 60, latest: 14 * 60 };
+/** A stay and a short drive. The builder then checks each door against the real route. */
+const MINUTES_PER_STOP = DEFAULT_STAY_MINUTES + 10;
 
 type Door = Pick<Winery, 'id' | 'lat' | 'lng' | 'schedule' | 'routable'>;
 
@@ -24,8 +26,8 @@ type Traveller = { visitedIds: ReadonlySet<string>; savedIds: ReadonlySet<string
 export type NextTrip = { stopIds: string[]; day: string; startTime?: string };
 
 /**
- * A day's worth of a region's unvisited doors, close together, for the first day on which enough
- * of them are not known to be closed. It grows from a saved winery where there is one.
+ * A day's worth of a region's unvisited doors, close together, for the first time at which enough
+ * of them are not known to be closed on arrival. It grows from a saved winery where there is one.
  */
 export function planNextTrip(
   wineries: readonly Door[],
@@ -33,20 +35,22 @@ export function planNextTrip(
   { visitedIds, savedIds }: Traveller,
   now: Moment,
 ): NextTrip | undefined {
-  const unvisited = wineries.filter(({ id, routable }) => routable && !visitedIds.has(id));
+  const doors = wineries.filter(({ id, routable }) => routable && !visitedIds.has(id));
+  const starts = [
+    ...doors.filter(({ id }) => savedIds.has(id)),
+    ...byDistance(doors, middleOf(doors)),
+  ];
   const clock = localClock(now, timeZone);
-  for (let ahead = clock.minute > LATEST_START_MINUTE ? 1 : 0; ahead <= DAYS_A_WEEK; ahead++) {
-    const minute = Math.max(FIRST_TASTING_MINUTE, ahead === 0 ? clock.minute : 0);
-    const doors = unvisited.filter((door) => mayBeOpen(door, { day: clock.day + ahead, minute }));
-    const starts = [
-      ...doors.filter(({ id }) => savedIds.has(id)),
-      ...byDistance(doors, middleOf(doors)),
-    ];
+  for (const { day, minute } of startTimesFrom(clock)) {
+    const stepCost = (door: Door, hopM: number, taken: readonly Door[]) => {
+      const arrival = { day, minute: minute + taken.length * MINUTES_PER_STOP };
+      return hopM <= LONGEST_HOP_M && mayBeOpen(door, arrival) ? hopM : Infinity;
+    };
     for (const start of starts) {
-      const stopIds = chainFrom(start, doors);
+      const { stopIds } = chainFrom(start, doors, STOPS_IN_A_DAY, stepCost);
       if (stopIds.length < MIN_STOPS) continue;
-      const isNow = ahead === 0 && minute === clock.minute;
-      const begins = wallTime({ day: clock.day + ahead, minute });
+      const begins = wallTime({ day, minute });
+      const isNow = day === clock.day && minute === clock.minute;
       return {
         stopIds,
         day: begins.format('YYYY-MM-DD'),
@@ -57,22 +61,21 @@ export function planNextTrip(
   return undefined;
 }
 
-function mayBeOpen({ schedule }: Door, { day, minute }: LocalClock): boolean {
-  const hours = hoursOnDay(schedule, day);
-  return (
-    !hours || hours.unsure || hours.open.some(([, to]) => to >= minute + SHORTEST_VISIT_MINUTES)
-  );
+/** Hour by hour through each day's starting times, for a week. */
+function startTimesFrom(now: LocalClock): LocalClock[] {
+  const times: LocalClock[] = [];
+  for (let day = now.day; day <= now.day + DAYS_A_WEEK; day++) {
+    const first = Math.max(START_MINUTE.earliest, day === now.day ? now.minute : 0);
+    for (let minute = first; minute <= START_MINUTE.latest; minute += 60)
+      times.push({ day, minute });
+  }
+  return times;
 }
 
-function chainFrom(start: Door, doors: readonly Door[]): string[] {
-  const stopIds = [start.id];
-  for (let last = start; stopIds.length < STOPS_IN_A_DAY;) {
-    const next = byDistance(doors, last).find(({ id }) => !stopIds.includes(id));
-    if (!next || metresBetween(last, next) > LONGEST_HOP_M) break;
-    stopIds.push(next.id);
-    last = next;
-  }
-  return stopIds;
+function mayBeOpen({ schedule }: Door, { day, minute }: LocalClock): boolean {
+  return [minute, minute + DEFAULT_STAY_MINUTES].every(
+    (then) => stateOnClock(schedule, { day, minute: then }) !== 'closed',
+  );
 }
 
 function byDistance(doors: readonly Door[], from: Position): Door[] {

@@ -1,4 +1,5 @@
 import { metresBetween, type Position } from '@/core/geo/distance';
+import { chainFrom } from '@/core/tours/chain';
 import { MIN_STOPS } from '@/core/tours/rules';
 
 /** As many tastings as make a good day. */
@@ -17,24 +18,11 @@ export function suggestStops(candidates: readonly Candidate[]): string[] {
   const starts = [...candidates]
     .sort((a, b) => Number(b.narrated) - Number(a.narrated))
     .slice(0, MAX_STARTS_TRIED);
-  const chains = starts.map((start) => chainFrom(start, candidates));
-  return chains.reduce((best, chain) => (chain.cost < best.cost ? chain : best)).ids;
+  const chains = starts.map((start) => chainFrom(start, candidates, SUGGESTED_STOPS, stepCost));
+  return chains.reduce((best, chain) => (chain.cost < best.cost ? chain : best)).stopIds;
 }
 
-function chainFrom(start: Candidate, candidates: readonly Candidate[]) {
-  const stops = [start];
-  let [last, cost] = [start, start.narrated ? 0 : SILENT_STOP_M];
-  while (stops.length < Math.min(SUGGESTED_STOPS, candidates.length)) {
-    let best = { stop: last, cost: Infinity };
-    for (const stop of candidates) {
-      const isCrowded = stops.some((taken) => metresBetween(taken, stop) < SHORTEST_LEG_M);
-      const penalties = Number(!stop.narrated) + Number(isCrowded) / 2;
-      const stepCost = metresBetween(last, stop) + penalties * SILENT_STOP_M;
-      if (stepCost < best.cost && !stops.includes(stop)) best = { stop, cost: stepCost };
-    }
-    last = best.stop;
-    cost += best.cost;
-    stops.push(last);
-  }
-  return { ids: stops.map(({ id }) => id), cost };
+function stepCost(stop: Candidate, hopM: number, taken: readonly Candidate[]): number {
+  const isCrowded = taken.some((other) => metresBetween(other, stop) < SHORTEST_LEG_M);
+  return hopM + (Number(!stop.narrated) + Number(isCrowded) / 2) * SILENT_STOP_M;
 }
