@@ -1,6 +1,10 @@
 import { getMe } from '@/core/api/accounts';
+import { getSuggestedTour } from '@/core/api/catalogue';
+import { startTour } from '@/core/api/tours';
+import { FREE_STARTS_PER_MONTH } from '@/core/tours/rules';
 
 import { expect, test } from './support/fixtures';
+import { openDraft } from './support/tours';
 
 test('a podcast resumes where it stopped, and a locked one opens on joining', async ({
   newTraveller,
@@ -67,4 +71,20 @@ test('settings take effect, and deleting the account signs it out', async ({ new
   await expect(page.getByLabel('Email or phone number')).toBeVisible();
   await expect(page.getByText('You were signed out')).toBeHidden();
   await expect(call(getMe)).rejects.toMatchObject({ status: 401 });
+});
+
+test('joining at the quota screen returns to the draft, which can then start', async ({
+  newTraveller,
+}) => {
+  const { page, call } = await newTraveller();
+  const { stopIds } = await call(getSuggestedTour, { params: { id: 'nz-marlborough' } });
+  const choice = { mode: 'drive' as const, loop: false, stopIds };
+  for (let starts = 0; starts < FREE_STARTS_PER_MONTH; starts++) {
+    await call(startTour, { params: { id: crypto.randomUUID() }, body: choice });
+  }
+  await openDraft(page, choice);
+  await page.getByRole('button', { name: 'Start tour' }).click();
+  await page.getByRole('button', { name: 'Join for a month' }).click();
+  await page.getByRole('button', { name: 'Start tour' }).click();
+  await expect(page.getByRole('heading', { name: 'Before you go' })).toBeVisible();
 });

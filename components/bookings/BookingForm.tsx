@@ -7,9 +7,9 @@ import { RefundTerms } from '@/components/bookings/RefundTerms';
 import { SeatCalendar } from '@/components/marketplace/SeatCalendar';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Column, Inline } from '@/components/ui/Layout';
+import { Row, RowGroup } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Stepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
@@ -106,18 +106,20 @@ export function BookingForm({ tour, ...wanted }: BookingFormProps) {
       {departure && (
         <>
           <FieldFrame label={t('marketplace.book.time')}>
-            <Inline wrap>
+            <RowGroup>
               {onSale
                 .filter(({ date }) => date === departure.date)
                 .map(({ id, startsAt, seatsLeft }) => (
-                  <Chip
+                  <Row
                     key={id}
-                    label={`${formatMoment(startsAt, 'time', tour.timeZone)} · ${t('marketplace.seatsLeft', { count: seatsLeft })}`}
+                    title={formatMoment(startsAt, 'time', tour.timeZone)}
+                    detail={t('marketplace.seatsLeft', { count: seatsLeft })}
+                    icon="clock"
                     selected={id === departureId}
                     onPress={() => setDepartureId(id)}
                   />
                 ))}
-            </Inline>
+            </RowGroup>
           </FieldFrame>
           <RefundTerms startsAt={departure.startsAt} timeZone={tour.timeZone} />
         </>

@@ -41,7 +41,7 @@ export function Ticket({ booking, now }: { booking: Booking; now: string }) {
         </Inline>
         {isSold(booking) && (
           <>
-            <Fact label={t('marketplace.included')} value={included.join(', ')} />
+            <Fact label={t('marketplace.included')} value={included.join(' · ')} />
             <Fact label={t('bookings.ticket.operator')} value={booking.operatorPhone} />
           </>
         )}

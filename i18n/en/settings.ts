@@ -35,6 +35,7 @@ export const settings = {
       title: '© OpenStreetMap contributors',
       detail: 'Roads and winery positions, under the Open Database Licence (ODbL).',
     },
+    openMapTiles: { title: '© OpenMapTiles', detail: 'Some road data, under CC BY 4.0.' },
     naturalEarth: {
       title: 'Natural Earth',
       detail: 'Coastlines and borders, in the public domain.',

@@ -8,6 +8,7 @@ import { openLink } from '@/services/links';
 
 const SOURCES = [
   { name: 'openStreetMap', url: 'https://www.openstreetmap.org/copyright' },
+  { name: 'openMapTiles', url: 'https://openmaptiles.org/' },
   { name: 'naturalEarth', url: 'https://www.naturalearthdata.com/' },
   { name: 'valhalla', url: 'https://github.com/valhalla/valhalla' },
   { name: 'sourceSerif', url: 'https://github.com/adobe-fonts/source-serif' },
