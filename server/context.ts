@@ -13,6 +13,8 @@ export type Settings = {
   secret: string;
   /** Where users reach this server, with no trailing slash. */
   publicUrl: string;
+  /** Addresses whose X-Forwarded-For is believed. */
+  trustedProxies?: string[];
   /** For settings that belong to one feature. */
   env: Record<string, string | undefined>;
 };

@@ -15,6 +15,7 @@ export function install() {
   setUp('Installing packages (about a minute)', 'npm', [
     'ci',
     '--include=dev',
+    '--global=false',
     '--ignore-scripts',
     '--no-audit',
     '--no-fund',

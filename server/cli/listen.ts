@@ -1,6 +1,9 @@
 import { Refusal } from '@/core/refusal';
 import type { RunningServer } from '@/server/startServer';
 
+// Under the 30 seconds that supervisors usually allow.
+const STOP_DEADLINE_MS = 25_000;
+
 /** Listens until a signal asks for a clean stop. Resolves with the address. */
 export async function listen(server: RunningServer, host: string, port: number): Promise<string> {
   const address = await server.app.listen({ host, port }).catch(async (error: Error) => {
@@ -11,9 +14,15 @@ export async function listen(server: RunningServer, host: string, port: number):
       `Cannot listen on ${host}:${port} (${error.message}). Choose another port.`,
     );
   });
-  let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => (stopping ??= server.stop().then(() => process.exit(0))));
+  let isStopping = false;
+  async function stop() {
+    if (isStopping) return;
+    isStopping = true;
+    server.ctx.log.info('stopping');
+    setTimeout(() => process.exit(1), STOP_DEADLINE_MS);
+    await server.stop();
+    process.exit(0);
   }
+  process.on('SIGINT', stop).on('SIGTERM', stop);
   return address;
 }

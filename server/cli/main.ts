@@ -4,7 +4,7 @@ import { Refusal } from '@/core/refusal';
 import { description, name, version } from '@/package.json';
 import { DEFAULT_DATA_DIR, parsePort } from '@/server/cli/options';
 
-const DATA_HELP = `the demo's data folder (default: ${DEFAULT_DATA_DIR})`;
+const DATA_HELP = `a demo's data folder (default: production if DATABASE_URL is set, else ${DEFAULT_DATA_DIR})`;
 
 // Each command is loaded only when it runs, so that `replay` does not wait for a database.
 program.name(name).description(description).version(version);
@@ -17,6 +17,17 @@ program
   .option('--data <dir>', 'where to keep the data', DEFAULT_DATA_DIR)
   .option('--content <dir>', 'a content folder to load on top of the starter content')
   .action(async (options) => (await import('@/server/cli/demo')).runDemo(options));
+
+program
+  .command('serve')
+  .description('run in production, configured by the environment')
+  .action(async () => (await import('@/server/cli/serve')).runServe());
+
+program
+  .command('load-starter')
+  .description('load the starter regions, wineries, narration and roads')
+  .option('--data <dir>', DATA_HELP)
+  .action(async (options) => (await import('@/server/cli/loadStarter')).runLoadStarter(options));
 
 program
   .command('import <path>')

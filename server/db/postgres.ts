@@ -7,15 +7,12 @@ import { MIGRATIONS_DIR } from '@/server/paths';
 
 const POOL_SIZE = 16;
 const RECONNECT_MS = 500;
-const MIGRATION_LOCK = 7_468_101;
 
 export async function openPostgres(connectionString: string): Promise<Connection> {
-  const config = {
-    connectionString,
-    connectionTimeoutMillis: 10_000,
-    options: '-c TimeZone=UTC -c jit=off',
-  };
-  await migrateAlone(config);
+  const config = clientConfig(connectionString);
+  await whileLocked(connectionString, 'migrations', (client) =>
+    migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR }),
+  );
 
   const pool = new pg.Pool({ ...config, max: POOL_SIZE });
   // A dropped connection fails its own query; unheard, the event would also end the process.
@@ -46,16 +43,29 @@ export async function openPostgres(connectionString: string): Promise<Connection
   };
 }
 
-/** Processes that start together take turns; the lock goes with the connection. */
-async function migrateAlone(config: pg.ClientConfig): Promise<void> {
-  const client = new pg.Client(config);
+/** Processes that name the same key take turns. The lock goes with its connection, even in a crash. */
+export async function whileLocked(
+  connectionString: string,
+  key: string,
+  work: (client: pg.Client) => Promise<void>,
+): Promise<void> {
+  const client = new pg.Client(clientConfig(connectionString)).on('error', ignore);
   await client.connect();
   try {
-    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR });
+    await client.query('select pg_advisory_lock(hashtextextended($1, 0))', [key]);
+    await work(client);
   } finally {
     await client.end();
   }
+}
+
+function clientConfig(connectionString: string): pg.ClientConfig {
+  return {
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    options: '-c TimeZone=UTC -c jit=off',
+  };
 }
 
 function ignore(): void {}

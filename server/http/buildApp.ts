@@ -9,6 +9,7 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 
+import { MINUTE_MS } from '@/core/time/zones';
 import { version } from '@/package.json';
 import type { Context } from '@/server/context';
 import type { Feature } from '@/server/feature';
@@ -19,12 +20,16 @@ import { limitRates } from '@/server/http/rateLimits';
 import { serveWebClients } from '@/server/http/webClients';
 
 const MAX_SOCKET_MESSAGE_BYTES = 1024;
+// Long enough to upload a large road file.
+const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
 
 export async function buildApp(ctx: Context, features: Feature[]): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: ctx.log,
     // Addresses hold signatures and search words.
     logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: ctx.settings.trustedProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     bodyLimit: MAX_BODY_BYTES,
     routerOptions: { maxParamLength: 200 },
     frameworkErrors: answerError,
@@ -35,6 +40,12 @@ export async function buildApp(ctx: Context, features: Feature[]): Promise<Fasti
   app.decorateRequest('user', undefined);
   app.addHook('preValidation', async ({ params, query, body }) => {
     for (const part of [params, query, body]) checkShape(part);
+  });
+  app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
+    log.info(
+      { method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) },
+      'answered',
+    );
   });
 
   const isSecure = ctx.settings.publicUrl.startsWith('https:');

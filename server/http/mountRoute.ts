@@ -26,9 +26,12 @@ export function mountRoute(app: FastifyInstance, ctx: Context, { endpoint, handl
       ...(uploadMaxBytes && { consumes: ['multipart/form-data'] }),
       response: { ...(answer !== 'file' && { 200: answer }), '4xx': refusalAnswer },
     },
-    // Before the body is read, so that strangers cannot make the server parse uploads.
     async onRequest(request) {
-      if (!isOpen) request.setDecorator('user', await admit(ctx, access, request));
+      if (!isOpen) request.setDecorator('user', await userForToken(ctx, bearerToken(request)));
+    },
+    // After the rate limit has counted the call, and before strangers can make the server read a body.
+    async preParsing(request) {
+      if (!isOpen) admit(access, request.getDecorator('user'));
     },
     handler: async (request, reply) =>
       handle(ctx, {
@@ -43,17 +46,11 @@ export function mountRoute(app: FastifyInstance, ctx: Context, { endpoint, handl
   });
 }
 
-async function admit(
-  ctx: Context,
-  access: Exclude<Access, 'public' | 'signature'>,
-  request: FastifyRequest,
-): Promise<User> {
-  const user = await userForToken(ctx, bearerToken(request));
+function admit(access: Exclude<Access, 'public' | 'signature'>, user: User | undefined): void {
   if (!user) throw new Refusal(401, 'signedOut', 'Sign in to continue');
   if (access !== 'user' && !(user.role && access.includes(user.role))) {
     throw new Refusal(403, 'wrongRole', `This needs the ${access.join(' or ')} role`);
   }
-  return user;
 }
 
 async function readUpload(request: FastifyRequest, maxBytes: number): Promise<Upload> {

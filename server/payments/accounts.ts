@@ -5,7 +5,8 @@ import type { Settings } from '@/server/context';
 import type { ProcessorAccount } from '@/server/payments/httpProcessor';
 
 const VARIABLE = /^PAYMENTS_([A-Z]{2})_(URL|KEY|SECRET)$/;
-const PRIVATE_TRANSPORT = /^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/;
+export const PRIVATE_TRANSPORT =
+  /^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/;
 
 const RULES = {
   URL: [z.url().regex(PRIVATE_TRANSPORT), 'an https address (plain http only on loopback)'],

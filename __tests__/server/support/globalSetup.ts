@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
@@ -5,7 +6,6 @@ import { PGlite } from '@electric-sql/pglite';
 
 import { build } from '../../../scripts/lib/targets.mjs';
 import { BLANK_DATABASE } from './databases';
-import { existsSync } from 'node:fs';
 
 /** Child processes run from the bundle, and every embedded test database starts from one blank. */
 export default async function setup() {

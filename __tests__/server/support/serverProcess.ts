@@ -5,11 +5,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-export const BIN = join(import.meta.dirname, '../../../bin/wine-tour-guide.mjs');
+/** DEMO_PROGRAM names an installed copy, to test in place of the checkout's. */
+export const BIN =
+  process.env.DEMO_PROGRAM ?? join(import.meta.dirname, '../../../bin/wine-tour-guide.mjs');
 
 /** Runs the built program as a user would, and resolves once it prints its address. */
-export async function startServerProcess(args: string[], env: NodeJS.ProcessEnv = {}, bin = BIN) {
-  const child = spawn(process.execPath, [bin, ...args], { env: { ...process.env, ...env } });
+export async function startServerProcess(args: string[], env: NodeJS.ProcessEnv = {}) {
+  const child = spawn(process.execPath, [BIN, ...args], { env: { ...process.env, ...env } });
   const exited = once(child, 'exit');
   let output = '';
   for (const stream of [child.stdout, child.stderr])
@@ -27,7 +29,8 @@ export async function startServerProcess(args: string[], env: NodeJS.ProcessEnv 
     output: () => output,
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
-      await exited;
+      const [exitCode] = await exited;
+      return exitCode as number | null;
     },
   };
 }
