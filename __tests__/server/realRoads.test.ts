@@ -90,16 +90,21 @@ describe.skipIf(!REAL_DATA_DIR)('real roads (skipped unless REAL_DATA_DIR is set
     );
   });
 
-  test.each([15, 50, 80, 100])(
-    'at %i km/h, 19 in 20 arrival stories end 5–60 s before the gate',
-    async (kmh) => {
+  test.each([
+    ['bike', 15],
+    ['drive', 15],
+    ['drive', 50],
+    ['drive', 80],
+    ['drive', 100],
+  ] as const)(
+    'by %s at %i km/h, 19 in 20 arrival stories end 5–60 s before the gate',
+    async (mode, kmh) => {
       const speedMps = kmh / 3.6;
       const marginsS: number[] = [];
       for (const regionId of REGIONS) {
         const { reached } = await wineriesOf(regionId);
         for (const [seed, to] of reached.slice(1, 31).entries()) {
           const stopIds = [reached[seed]?.id ?? '', to.id];
-          const mode = kmh < 20 ? 'bike' : 'drive';
           const plan = await editor
             .call(planTour, { body: { mode, loop: false, stopIds } })
             .catch(() => undefined);
@@ -119,7 +124,7 @@ describe.skipIf(!REAL_DATA_DIR)('real roads (skipped unless REAL_DATA_DIR is set
         }
       }
       const onTime = marginsS.filter((marginS) => marginS >= 5 && marginS <= 60);
-      console.log(`${kmh} km/h: ${onTime.length} of ${marginsS.length} on time`);
+      console.log(`${mode}, ${kmh} km/h: ${onTime.length} of ${marginsS.length} on time`);
       expect(marginsS.length).toBeGreaterThan(50);
       expect(onTime.length / marginsS.length).toBeGreaterThanOrEqual(0.95);
     },

@@ -58,6 +58,9 @@ export function triggerByRadius(step: Step, from: Position, to: Position): void 
     const spareS = secondsToSpare(step);
     const isInTheWay = spareS - clip.durationS < BEFORE_GATE_S.least;
     if (isInTheWay && clip.kind === 'regional') continue;
+    // At a crawl, or where the road winds past the building, the gate is still minutes away.
+    const isEarly = Number.isFinite(spareS) && spareS > BEFORE_GATE_S.aim && isOnRoad(state);
+    if (isEarly && isAboutThisStop(state, clip)) continue;
     if (isInTheWay && spareS <= BEFORE_GATE_S.most) queueArrivalStories(step);
     if (isWaiting(state, clip)) state.queue = [...state.queue, clip.id];
   }
