@@ -1,14 +1,17 @@
 import { create } from 'zustand';
 
 import type { Position } from '@/core/geo/distance';
+import { SECOND_MS } from '@/core/time/zones';
 import { readDeviceFix, type CurrentFix } from '@/services/location/currentFix';
 import {
   askForLocation,
   readLocationAccess,
   type LocationAccess,
 } from '@/services/location/permission';
+import { underWay } from '@/stores/activeTour/store';
 
 const SIMULATED_ACCURACY_M = 10;
+const TOUR_FIX_FRESH_MS = 10 * SECOND_MS;
 
 type LocationState = {
   access: LocationAccess;
@@ -50,5 +53,14 @@ export async function locate(): Promise<CurrentFix | undefined> {
     };
   }
   if (!isPrecise(access) && !isPrecise(await requestLocationAccess())) return undefined;
-  return readDeviceFix().catch(() => undefined);
+  return freshTourFix() ?? readDeviceFix().catch(() => undefined);
+}
+
+/** Saves a wait, and a browser that is already watching gives no new position until it changes. */
+function freshTourFix(): CurrentFix | undefined {
+  const state = underWay()?.state;
+  const fix = state?.isPreview ? undefined : state?.track?.fix;
+  if (!fix || Date.now() - fix.at > TOUR_FIX_FRESH_MS) return undefined;
+  const { lat, lng, accuracyM, at } = fix;
+  return { lat, lng, accuracyM: accuracyM ?? 0, at: new Date(at).toISOString() };
 }
