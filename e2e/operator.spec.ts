@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
+import sharp from 'sharp';
+
 import { signInToDemo } from '@/__tests__/server/support/demoUser';
 import { submitCard } from '@/__tests__/server/support/listings';
 import { setStaffRole } from '@/core/api/accounts';
@@ -43,6 +45,8 @@ test('a booking arrives live, and the operator confirms it', async ({ newStaff }
   expect(await guest.read()).toMatchObject({ status: 'confirmed' });
 
   await page.getByRole('row', { name: guest.name }).getByRole('link').click();
+  await page.getByLabel('Arrived').click();
+  await expect(page.getByText('Guests can be marked from the day of their tour')).toBeVisible();
   await page.getByRole('button', { name: 'Change seats' }).click();
   await page.getByLabel('Kept for phone sales').fill('10');
   await page.getByRole('button', { name: 'Save' }).click();
@@ -116,10 +120,19 @@ test("a new operator's tour goes on sale only once an administrator has vetted t
   await page.getByRole('option').first().click();
   await page.getByLabel('Meeting point').fill('The old bridge');
   await page.getByLabel('Price a person').fill('119.95');
+  await page.getByLabel('Blackout dates').fill('2099-12-25');
+  await page.getByRole('button', { name: 'Add date' }).click();
+  await expect(page.getByRole('button', { name: 'Remove Fri 25 Dec' })).toBeVisible();
   await page.getByRole('button', { name: 'Add a time' }).click();
   await page.getByRole('group', { name: '10:00' }).getByText('Mon').click();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('NZ$119.95 a person · 240 min · 10 seats · 6 a week')).toBeVisible();
+  const create = { width: 800, height: 500, channels: 3, background: 'olive' } as const;
+  const buffer = await sharp({ create }).jpeg().toBuffer();
+  await page
+    .locator('input[type=file]')
+    .setInputFiles({ name: 'coach.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(page.locator('article img')).toHaveJSProperty('naturalWidth', 800);
   expect(await offers()).toEqual([]);
 
   await administrator.page.goto('/console/operators');

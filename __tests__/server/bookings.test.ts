@@ -13,6 +13,7 @@ import {
   confirmBooking,
   listTroubledRefunds,
   retryRefund,
+  setAttendance,
   settleRefund,
 } from '@/core/api/bookingsStaff';
 import { getGuidedTour } from '@/core/api/marketplace';
@@ -180,6 +181,11 @@ test('a guest may rate a tour only after going, and counts once', async () => {
     guest.call(rateBooking, { params: booking.params, body: { rating } });
   await expect(rate(5)).rejects.toMatchObject({ code: 'didNotGo' });
   setTime('2027-03-11T00:00:00.000Z');
+  const mark = (attendance: 'arrived' | 'noShow') =>
+    owner.call(setAttendance, { params: booking.params, body: { attendance } });
+  await mark('noShow');
+  await expect(rate(5)).rejects.toMatchObject({ code: 'didNotGo' });
+  await mark('arrived');
   await rate(5);
   await rate(3);
   expect(await guest.call(getGuidedTour, { params })).toMatchObject({ rating: 3, ratingCount: 1 });

@@ -10,7 +10,7 @@ import {
   listTroubledRefunds,
   retryRefund,
 } from '@/core/api/bookingsStaff';
-import { isHeld, isSold } from '@/core/bookings/rules';
+import { HOLD_MINUTES, isHeld, isSold } from '@/core/bookings/rules';
 import { isRefusal } from '@/core/refusal';
 import { isoAfter, MINUTE_MS } from '@/core/time/zones';
 import { bookings, moneyEntries } from '@/server/db/schema/bookings';
@@ -31,6 +31,7 @@ const WEIGHTS = {
   deliver: 7,
   lose: 1,
   wait: 3,
+  resell: 2,
   jobs: 2,
   confirm: 1,
   decline: 1,
@@ -101,6 +102,7 @@ test(
       const departureId = unused.pop() ?? '';
       const held = [await market.hold(guest, departureId, 2)];
       events.length = 0;
+      till.charge(held[0]?.paymentRef ?? '', 'succeeds');
       for (const [name, number] of script) {
         const { params, paymentRef, amountMinor } = pick(held, number) ?? {};
         const event = pick(events, number);
@@ -112,6 +114,11 @@ test(
           deliver: async () => event && expect(await market.deliver(event)).toBe(200),
           lose: () => events.splice(number % events.length, 1),
           wait: () => wait(pick([1, 8, 16], number) ?? 1),
+          // Every hold lapses, paid for or not, and somebody else takes its seats.
+          async resell() {
+            wait(HOLD_MINUTES);
+            held.push(await market.hold(guest, departureId, SEATS - (number % 2)));
+          },
           jobs: market.runJobs,
           confirm: () => owner.call(confirmBooking, { params }),
           decline: () => owner.call(declineBooking, { params, body }),

@@ -83,7 +83,6 @@ export const operator = {
     emptyHint: 'Paid bookings are listed here.',
     arrived: 'Arrived',
     noShow: 'No-show',
-    notYet: 'Guests can be marked as arrived from the day of the tour.',
     cancel: 'Cancel departure',
     cancelPreview:
       'These guests are refunded in full, sent your message, and offered other departures or the same stops as an audio tour.',

@@ -32,7 +32,6 @@ import {
 } from '@/core/api/bookingsStaff';
 import { setDepartureSeats } from '@/core/api/marketplaceStaff';
 import { ATTENDANCES, referenceOf } from '@/core/bookings/rules';
-import { localDate } from '@/core/time/zones';
 
 const COLUMNS = ['guest', 'party', 'reference', 'status', 'attendance'] as const;
 
@@ -59,7 +58,6 @@ function Departure(manifest: Manifest) {
   } = departure;
   const { t } = useTranslation();
   const [open, setOpen] = useState<'seats' | 'cancel'>();
-  const [hasComeRound] = useState(() => localDate(Date.now(), timeZone) >= date);
   const close = () => setOpen(undefined);
   const isCancelled = status === 'cancelled';
 
@@ -98,21 +96,14 @@ function Departure(manifest: Manifest) {
             />
           ) : (
             <Table.ScrollContainer minWidth={600} type="native">
-              <GuestTable guests={guests} canMark={hasComeRound} />
+              <GuestTable guests={guests} />
             </Table.ScrollContainer>
           )}
         </Card>
       )}
-      <Group className="screen-only" justify="space-between">
-        <Anchor component={Link} to={`/departures?from=${date}`}>
-          {t('operator.manifest.back')}
-        </Anchor>
-        {!hasComeRound && guests.length > 0 && (
-          <Text size="sm" c="dimmed">
-            {t('operator.manifest.notYet')}
-          </Text>
-        )}
-      </Group>
+      <Anchor className="screen-only" component={Link} to={`/departures?from=${date}`}>
+        {t('operator.manifest.back')}
+      </Anchor>
       {open === 'cancel' && <CancelDialog {...manifest} onClose={close} />}
       {open === 'seats' && (
         <EditDrawer
@@ -133,7 +124,7 @@ function Departure(manifest: Manifest) {
   );
 }
 
-function GuestTable({ guests, canMark }: { guests: GuestBooking[]; canMark: boolean }) {
+function GuestTable({ guests }: { guests: GuestBooking[] }) {
   const { t } = useTranslation();
   const mark = useWrite(setAttendance);
   return (
@@ -162,7 +153,6 @@ function GuestTable({ guests, canMark }: { guests: GuestBooking[]; canMark: bool
                   <Checkbox
                     key={attendance}
                     label={t(`operator.manifest.${attendance}`)}
-                    disabled={!canMark}
                     checked={booking.attendance === attendance}
                     onChange={({ target }) =>
                       mark.mutate({
