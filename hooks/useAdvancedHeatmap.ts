@@ -8,7 +8,7 @@ import { useUser } from '@/hooks/useUser';
 
 export const HEAT_PERIODS = ['all', 'days30', 'thisYear', 'lastYear'] as const;
 
-const SHADE = { least: 0.1, range: 0.35 };
+const SHADE = { least: 0.05, range: 0.2 };
 
 type HeatPeriod = (typeof HEAT_PERIODS)[number];
 

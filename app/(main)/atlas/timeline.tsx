@@ -6,7 +6,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { useAtlas } from '@/hooks/useAtlas';
 
-export default function VisitTimeline() {
+export default function AllVisits() {
   const { t } = useTranslation();
   return (
     <Screen title={t('atlas.timeline.title')} scroll={false}>
