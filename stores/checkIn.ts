@@ -15,14 +15,11 @@ import {
 import { found, isRefusal } from '@/core/refusal';
 import { haptic } from '@/services/haptics';
 import { markArrived } from '@/stores/activeTour';
-import { underWay } from '@/stores/activeTour/store';
 import { atlasWrite } from '@/stores/atlas';
 import { currentCatalogue } from '@/stores/catalogue';
 import { locate, useLocation } from '@/stores/location';
 import { enqueueAndWatch } from '@/stores/outbox';
 import { onAccountLeft } from '@/stores/session';
-
-const TOUR_FIX_FRESH_MS = 5000;
 
 type TimedFix = CheckInFix & { at: string };
 
@@ -44,7 +41,7 @@ export function dismissOutcome(): void {
 /** Checks in from where the traveller stands. */
 export function checkInHere(wineryId: string, visits: readonly Visit[]): Promise<void> {
   return attempt(wineryId, async () => {
-    const fix = fixFromTour() ?? (await locate());
+    const fix = await locate();
     if (!fix || Date.now() - Date.parse(fix.at) >= FIX_MAX_AGE_MS) {
       return { status: 'noFix', place: cellarDoor(wineryId).place };
     }
@@ -66,15 +63,6 @@ export function wouldBeAdmitted(stay: TimedFix & { wineryId: string }, visits: r
     if (isRefusal(error)) return false;
     throw error;
   }
-}
-
-/** A running tour has a position already, and a browser that is watching gives no other until it moves. */
-function fixFromTour(): TimedFix | undefined {
-  const state = underWay()?.state;
-  const fix = state?.isPreview || useLocation.getState().simulated ? undefined : state?.track?.fix;
-  if (!fix || Date.now() - fix.at > TOUR_FIX_FRESH_MS) return undefined;
-  const { lat, lng, accuracyM, at } = fix;
-  return { lat, lng, accuracyM: accuracyM ?? 0, at: new Date(at).toISOString() };
 }
 
 async function attempt(wineryId: string, run: () => Promise<CheckInOutcome>): Promise<void> {
