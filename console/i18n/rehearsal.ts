@@ -1,1 +1,37 @@
-export const rehearsal = {} as const;
+export const rehearsal = {
+  title: 'Rehearsal',
+  intro:
+    'Travel the approaches to a region’s wineries through the tour engine, with its drafts, before anyone else does.',
+  region: 'Region',
+  mode: 'Travelling',
+  modes: { drive: 'By car', bike: 'By bike' },
+  again: 'Rehearse again',
+  progress: 'Rehearsal progress',
+  underWay: 'Travelled {{done}} of {{total}} approaches',
+  summary: 'Travelled {{approaches}} approaches with {{clips}} clips',
+  idle: 'Choose a region to rehearse',
+  idleHelp: 'You will see stories that end late, collide or never play, and long silences.',
+  clean: 'Nothing to mend',
+  cleanHelp: 'Every story was reached and told in time.',
+  map: 'Findings of the rehearsal',
+  kinds: {
+    all: 'All',
+    unreachable: 'Unreachable',
+    late: 'Late',
+    colliding: 'Colliding',
+    silence: 'Long silence',
+  },
+  what: {
+    unreachable: 'No approach comes within its radius.',
+    late: 'Runs up to {{seconds}} s late.',
+    colliding: 'Waits up to {{seconds}} s for “{{other}}”.',
+    crowdedOut: 'Is missed while “{{other}}” plays.',
+    missed: 'Comes due, but never gets its turn.',
+    silence: 'Up to {{minutes}} minutes with no story',
+  },
+  where_one: 'From {{from}} to {{to}}',
+  where_other: 'On {{count}} approaches; worst from {{from}} to {{to}}',
+  show: 'Show on map',
+  edit: 'Edit clip',
+  add: 'Add a clip',
+} as const;

@@ -1,1 +1,40 @@
-export const roads = {} as const;
+export const roads = {
+  title: 'Roads',
+  intro:
+    'Tours are routed on OpenStreetMap extracts: .osm.pbf or .osm files of up to {{limit}} MB.',
+  upload: 'Add an extract',
+  uploading: 'Uploading {{name}}. Keep this page open.',
+  tooLarge: '{{name}} is larger than {{limit}} MB. Cut it down to the wine region first.',
+  rebuilding: 'Rebuilding the roads. Tours use the old ones until it is done.',
+  notServing: 'The roads listed here are not in service',
+  files: {
+    title: 'Extracts',
+    empty: 'No roads yet',
+    emptyHelp: 'Add an extract that covers a region, and its wineries can be toured.',
+    name: 'File',
+    size: 'Size',
+    added: 'Added',
+    state: 'State',
+    actions: 'Actions',
+    progress: 'Importing {{name}}',
+    ready: 'In service',
+    simplified: 'In service, simplified',
+    displaced: 'Displaced by real roads',
+    failed: 'Failed',
+    unharmed: '{{problem}}. The other roads are unchanged.',
+    remove: 'Remove',
+    removeNamed: 'Remove {{name}}',
+    removeWarning:
+      'Wineries that only these roads reach can no longer be put on a tour. Tours under way carry on.',
+    removed: 'Extract removed',
+  },
+  reach: {
+    title: 'Wineries that no road reaches',
+    help: 'A winery needs a road within {{km}} km. Move its pin, or add an extract that covers it.',
+    allReached: 'Roads reach every winery in the regions that have them.',
+    count: '{{unreached}} of {{total}}',
+    noRoads_one: '{{count}} region has no roads at all',
+    noRoads_other: '{{count}} regions have no roads at all',
+    map: 'Wineries in {{region}} that no road reaches',
+  },
+} as const;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { EDITORS } from '@/core/api/editorialStaff';
 import { endpoint } from '@/core/api/endpoint';
 import { byCatalogueId, listOf } from '@/core/api/fields';
 import { CLIP_KINDS } from '@/core/catalogue/terms';
@@ -52,7 +53,7 @@ export const rehearseRegion = endpoint({
   path: '/staff/regions/:id/rehearsal',
   summary:
     "Travel the next few approaches to a region's wineries through the tour engine, drafts included",
-  access: ['editor', 'administrator'],
+  access: EDITORS,
   params: byCatalogueId,
   query: z.object({
     mode: z.enum(TOUR_MODES),

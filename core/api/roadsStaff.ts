@@ -1,17 +1,16 @@
 import { z } from 'zod';
 
+import { EDITORS, MEGABYTE } from '@/core/api/editorialStaff';
 import { endpoint } from '@/core/api/endpoint';
 import { byUuid, done, instant, listOf } from '@/core/api/fields';
 
 export const ROAD_FILE_STATES = ['importing', 'ready', 'failed'] as const;
 export const ROAD_FILE_SUFFIXES = ['.pbf', '.osm'];
-export const MAX_ROAD_FILE_BYTES = 512 * 1024 * 1024;
+export const MAX_ROAD_FILE_BYTES = 512 * MEGABYTE;
 
 export function isRoadFileName(name: string): boolean {
   return ROAD_FILE_SUFFIXES.some((suffix) => name.endsWith(suffix));
 }
-
-const access = ['editor', 'administrator'] as const;
 
 const roadFile = z.object({
   id: z.uuid(),
@@ -43,7 +42,7 @@ export const listRoadFiles = endpoint({
   method: 'GET',
   path: '/staff/roads',
   summary: 'Road files, with the progress of those being imported',
-  access,
+  access: EDITORS,
   answer: listOf(roadFile).extend({
     /** Of the roads in service on the process that answers. */
     version: z.string(),
@@ -57,7 +56,7 @@ export const uploadRoadFile = endpoint({
   method: 'POST',
   path: '/staff/roads',
   summary: 'Queue an OpenStreetMap extract. Once built, it replaces the file of the same name',
-  access,
+  access: EDITORS,
   uploadMaxBytes: MAX_ROAD_FILE_BYTES,
   answer: z.object({ id: z.uuid() }),
 });
@@ -66,7 +65,7 @@ export const removeRoadFile = endpoint({
   method: 'DELETE',
   path: '/staff/roads/:id',
   summary: 'Take a road file out of service',
-  access,
+  access: EDITORS,
   params: byUuid,
   answer: done,
 });
@@ -75,6 +74,6 @@ export const listRoadReach = endpoint({
   method: 'GET',
   path: '/staff/roads/reach',
   summary: 'For each region, the wineries that no road reaches, drafts included',
-  access,
+  access: EDITORS,
   answer: listOf(regionReach),
 });

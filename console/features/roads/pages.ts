@@ -1,3 +1,13 @@
-import type { ConsolePage } from '@/console/shell/pageTypes';
+import { lazy } from 'react';
 
-export const roadsPages: ConsolePage[] = [];
+import type { ConsolePage } from '@/console/shell/pageTypes';
+import { EDITORS } from '@/core/api/editorialStaff';
+
+export const roadsPages: ConsolePage[] = [
+  {
+    path: '/roads',
+    roles: EDITORS,
+    nav: { group: 'catalogue', title: 'roads.title' },
+    Page: lazy(() => import('@/console/features/roads/RoadsPage')),
+  },
+];
