@@ -16,9 +16,10 @@ import {
   setAttendance,
   settleRefund,
 } from '@/core/api/bookingsStaff';
+import { deleteAccount } from '@/core/api/deletion';
 import { getGuidedTour } from '@/core/api/marketplace';
 import { saveListing } from '@/core/api/marketplaceStaff';
-import { HOLD_MINUTES } from '@/core/bookings/rules';
+import { HOLD_MINUTES, MAX_DEPARTURES_HELD } from '@/core/bookings/rules';
 import { found } from '@/core/refusal';
 import { isoAfter, MINUTE_MS } from '@/core/time/zones';
 
@@ -117,6 +118,16 @@ describe('paying', () => {
     expect(await quick.read()).toMatchObject({ status: 'paid' });
   });
 
+  test('one account holds only so many departures at once', async () => {
+    const [hoarder, { departures }] = [await server.signIn(), await market.addTour()];
+    const wanted = (await departures()).slice(0, MAX_DEPARTURES_HELD + 3);
+    const holdAll = () => Promise.allSettled(wanted.map(({ id }) => hold(hoarder, id, 1)));
+    const refused = (await holdAll()).filter(({ status }) => status === 'rejected');
+    expect(refused).toMatchObject(Array(3).fill({ reason: { code: 'tooManyHolds' } }));
+    setTime(HOLD_OVER);
+    expect(await hold(hoarder, wanted.at(-1)?.id ?? '', 1)).toMatchObject({ partySize: 1 });
+  });
+
   test('a success whose event never arrives is found by the reconciling job', async () => {
     const booking = await hold(guest, (await newDeparture()).id, 1);
     till.charge(booking.paymentRef, 'succeeds');
@@ -156,6 +167,26 @@ describe('cancelling', () => {
     await expect(owner.call(confirmBooking, booking)).rejects.toMatchObject({ code: 'notWaiting' });
     await settle();
     expect(await booking.read()).toMatchObject({ status: 'refunded', cancelReason: 'unanswered' });
+  });
+
+  test('giving up a hold that was paid meanwhile, inside 48 hours, forfeits nothing', async () => {
+    const booking = await hold(guest, (await newDeparture('2027-03-02')).id, 1);
+    await expect(guest.call(quoteCancellation, booking)).rejects.toMatchObject({ code: 'notPaid' });
+    till.charge(booking.paymentRef, 'succeeds');
+    await market.deliverAll();
+    await expect(guest.call(cancelBooking, booking)).rejects.toMatchObject({
+      code: 'quoteChanged',
+    });
+    expect(await booking.read()).toMatchObject({ status: 'paid' });
+  });
+
+  test('two operators who have booked each other can close their accounts at once', async () => {
+    const [first, second] = [await newDeparture(), await newDeparture()];
+    const booked = [await buy(first.owner, second.id, 1), await buy(second.owner, first.id, 1)];
+    await Promise.all([first, second].map(({ owner }) => owner.call(deleteAccount)));
+    await settle();
+    const lastEvents = booked.map(({ paymentRef }) => till.read(paymentRef).events.at(-1)?.type);
+    expect(lastEvents).toEqual(['refund.succeeded', 'refund.succeeded']);
   });
 
   test('a failed refund reaches staff, who can put it right only once', async () => {

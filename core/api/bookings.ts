@@ -1,7 +1,15 @@
 import { z } from 'zod';
 
 import { endpoint } from '@/core/api/endpoint';
-import { byUuid, calendarDate, countryCode, done, instant, listOf, pageQuery } from '@/core/api/fields';
+import {
+  byUuid,
+  calendarDate,
+  countryCode,
+  done,
+  instant,
+  listOf,
+  pageQuery,
+} from '@/core/api/fields';
 import { currency } from '@/core/api/marketplace';
 import {
   ATTENDANCES,
@@ -111,7 +119,7 @@ export const returnFromCheckout = endpoint({
 export const quoteCancellation = endpoint({
   method: 'GET',
   path: '/bookings/:id/cancellation',
-  summary: 'What cancelling now would refund',
+  summary: 'What cancelling a paid booking now would refund',
   access: 'user',
   params: byUuid,
   answer: z.object({ refundMinor: z.number() }),

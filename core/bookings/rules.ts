@@ -27,6 +27,8 @@ export type RefundStatus = (typeof REFUND_STATUSES)[number];
 export type Attendance = (typeof ATTENDANCES)[number];
 
 export const HOLD_MINUTES = 15;
+/** Holds are free, so without a limit one account could keep a whole calendar off sale. */
+export const MAX_DEPARTURES_HELD = 10;
 export const REFUND_NOTICE_HOURS = 48;
 /** An operator has at least this long to answer a booking that was paid just at the cut-off. */
 const ANSWER_GRACE_MS = 30 * MINUTE_MS;
@@ -56,7 +58,10 @@ export function isSold({ status }: Pick<Terms, 'status'>): boolean {
   return status === 'paid' || status === 'confirmed';
 }
 
-export function isHeld(booking: { status: BookingStatus; holdUntil: string }, now: string): boolean {
+export function isHeld(
+  booking: { status: BookingStatus; holdUntil: string },
+  now: string,
+): boolean {
   return booking.status === 'pendingPayment' && booking.holdUntil > now;
 }
 
@@ -78,7 +83,9 @@ export function mayRate(
   booking: Terms & { durationMin: number; attendance: Attendance | null },
   now: string,
 ): boolean {
-  return booking.status === 'confirmed' && booking.attendance !== 'noShow' && endsAt(booking) <= now;
+  return (
+    booking.status === 'confirmed' && booking.attendance !== 'noShow' && endsAt(booking) <= now
+  );
 }
 
 /** What a guest reads out at the meeting point. */

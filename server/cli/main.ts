@@ -60,6 +60,13 @@ program
     (await import('@/server/cli/admin')).runAdmin(contact, options),
   );
 
+program
+  .command('check-processor <country>')
+  .description("check that a country's card processor follows the payments protocol")
+  .action(async (country) =>
+    (await import('@/server/cli/checkProcessor')).runCheckProcessor(country),
+  );
+
 await program.parseAsync().catch((error: unknown) => {
   if (!(error instanceof Refusal)) throw error;
   program.error(error.message);

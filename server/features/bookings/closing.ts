@@ -1,13 +1,12 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, inArray, or } from 'drizzle-orm';
 
 import type { Context } from '@/server/context';
 import type { Db } from '@/server/db/database';
 import { bookings } from '@/server/db/schema/bookings';
 import { departures, operators } from '@/server/db/schema/marketplace';
-import { lockDeparturesOf } from '@/server/features/bookings/changes';
 import { cancelAsGuest, refundOnCancelling } from '@/server/features/bookings/guests';
 import { cancelDepartures } from '@/server/features/bookings/hosting';
-import { isLiveRow } from '@/server/features/bookings/seats';
+import { isLiveRow, lockDepartures } from '@/server/features/bookings/seats';
 import { operatorsDeparture } from '@/server/features/marketplace/departures';
 
 const futureBookings = (userId: string, now: string) =>
@@ -40,17 +39,17 @@ export async function previewClosing(ctx: Context, userId: string) {
 export async function closeBookings(ctx: Context, tx: Db, userId: string): Promise<void> {
   const now = ctx.now();
   const which = futureBookings(userId, now);
-  await lockDeparturesOf(tx, which);
+  const isOwn = eq(operators.userId, userId);
+  const [business] = await tx.select({ id: operators.id }).from(operators).where(isOwn);
+  const hosted = business && operatorsDeparture(tx, business.id, gt(departures.startsAt, now));
+  const booked = tx.select({ id: bookings.departureId }).from(bookings).where(which);
+  // In one ordered statement: two operators who have booked each other would otherwise deadlock.
+  await lockDepartures(tx, or(inArray(departures.id, booked), hosted));
+
   for (const booking of await tx.select().from(bookings).where(which)) {
     await cancelAsGuest({ ctx, tx }, booking, now);
   }
-
-  const [business] = await tx
-    .update(operators)
-    .set({ vetted: false, userId: null, phone: '' })
-    .where(eq(operators.userId, userId))
-    .returning({ id: operators.id });
-  if (!business) return;
-  const coming = operatorsDeparture(tx, business.id, gt(departures.startsAt, now));
-  await cancelDepartures({ ctx, tx }, coming, 'We no longer run tours.');
+  if (hosted) await cancelDepartures({ ctx, tx }, hosted, 'We no longer run tours.');
+  // Last, because it locks the operator's row, which others' bookings refer to.
+  await tx.update(operators).set({ vetted: false, userId: null, phone: '' }).where(isOwn);
 }

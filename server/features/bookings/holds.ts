@@ -1,10 +1,11 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gt, ne } from 'drizzle-orm';
 
-import { amountFor, HOLD_MINUTES, isHeld } from '@/core/bookings/rules';
+import { amountFor, HOLD_MINUTES, isHeld, MAX_DEPARTURES_HELD } from '@/core/bookings/rules';
 import { salesCloseAt } from '@/core/marketplace/schedule';
 import { found, Refusal } from '@/core/refusal';
 import { isoAfter, MINUTE_MS } from '@/core/time/zones';
 import type { Context } from '@/server/context';
+import { lockUntilCommit, type Db } from '@/server/db/database';
 import { bookings, type BookingRow } from '@/server/db/schema/bookings';
 import { departures, guidedTours, operators } from '@/server/db/schema/marketplace';
 import { describeBooking } from '@/server/features/bookings/letters';
@@ -51,6 +52,8 @@ export async function holdSeats(ctx: Context, userId: string, request: HoldReque
       throw new Refusal(409, 'notEnoughSeats', message, { seatsLeft: left });
     }
 
+    await checkHoldLimit(tx, userId, departureId, now);
+
     const inserted = await tx
       .insert(bookings)
       .values({
@@ -77,6 +80,25 @@ export async function holdSeats(ctx: Context, userId: string, request: HoldReque
       .returning({ id: bookings.id });
     if (inserted.length === 0) throw idTaken;
   });
+}
+
+async function checkHoldLimit(tx: Db, userId: string, departureId: string, now: string) {
+  await lockUntilCommit(tx, `holds:${userId}`);
+  const others = await tx
+    .selectDistinct({ id: bookings.departureId })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.userId, userId),
+        eq(bookings.status, 'pendingPayment'),
+        gt(bookings.holdUntil, now),
+        ne(bookings.departureId, departureId),
+      ),
+    );
+  if (others.length >= MAX_DEPARTURES_HELD) {
+    const message = `You are holding seats on ${others.length} departures. Pay for one, or give it up, first`;
+    throw new Refusal(409, 'tooManyHolds', message);
+  }
 }
 
 /**

@@ -2,7 +2,7 @@ import type { FastifyRequest } from 'fastify';
 
 import * as api from '@/core/api/bookings';
 import { APP_SCHEME, bookingPath } from '@/core/bookings/links';
-import { found, isRefusal } from '@/core/refusal';
+import { found, isRefusal, Refusal } from '@/core/refusal';
 import type { Context } from '@/server/context';
 import type { Feature } from '@/server/feature';
 import { processorWorkDue } from '@/server/features/bookings/changes';
@@ -51,9 +51,13 @@ export const bookings: Feature = {
     route(api.returnFromCheckout, (_, { params, reply }) =>
       reply.redirect(`${APP_SCHEME}:/${bookingPath(params.id)}`),
     ),
-    route(api.quoteCancellation, async (ctx, { user, params }) => ({
-      refundMinor: refundOnCancelling(await readBooking(ctx, user.id, params.id), ctx.now()),
-    })),
+    route(api.quoteCancellation, async (ctx, { user, params }) => {
+      const booking = await readBooking(ctx, user.id, params.id);
+      // A quote of 0 is consent to forfeit, and a hold may be paid at any moment.
+      if (!booking.paidAt)
+        throw new Refusal(409, 'notPaid', 'Nothing has been paid: cancel with no quote');
+      return { refundMinor: refundOnCancelling(booking, ctx.now()) };
+    }),
     route(api.cancelBooking, async (ctx, { user, params, body }) => {
       await cancelOwnBooking(ctx, user.id, params.id, body.quotedRefundMinor);
       return readBooking(ctx, user.id, params.id);
