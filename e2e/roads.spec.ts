@@ -1,7 +1,9 @@
-import { drawMap } from '@/__tests__/server/support/tinyMaps';
-import { expect, test } from '@/e2e/support/fixtures';
+import { expect, test } from './support/fixtures';
 
-const ICELAND = { lat: 64.1, lng: -21 };
+const ONE_ROAD = `<osm version="0.6">
+  <node id="1" lat="64.1" lon="-21"/><node id="2" lat="64.1" lon="-20.9"/>
+  <way id="3"><nd ref="1"/><nd ref="2"/><tag k="highway" v="secondary"/></way>
+</osm>`;
 const BUILD = { timeout: 120_000 };
 
 test('an editor adds an extract, sees a bad one refused, and removes them', async ({
@@ -20,17 +22,7 @@ test('an editor adds an extract, sees a bad one refused, and removes them', asyn
   await expect(row('shopping-list.osm')).toContainText('holds no OpenStreetMap roads', BUILD);
   await upload(
     'iceland.osm',
-    drawMap(
-      [
-        {
-          through: [
-            [0, 0],
-            [5, 0],
-          ],
-        },
-      ],
-      ICELAND,
-    ),
+    ONE_ROAD,
   );
   await expect(row('iceland.osm')).toContainText('In service', BUILD);
 
