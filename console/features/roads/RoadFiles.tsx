@@ -22,7 +22,8 @@ const STATUS_ORDER: RoadFile['status'][] = ['importing', 'failed', 'ready', 'dis
 const megabytes = new Intl.NumberFormat(undefined, {
   style: 'unit',
   unit: 'megabyte',
-  maximumSignificantDigits: 2,
+  maximumFractionDigits: 2,
+  roundingMode: 'ceil',
 });
 const day = new Intl.DateTimeFormat(undefined, { dateStyle: 'medium' });
 
@@ -31,7 +32,10 @@ export function RoadFiles({ files }: { files: RoadFile[] }) {
   const [doomed, setDoomed] = useState<RoadFile>();
   const removal = useWrite(removeRoadFile, { success: t('roads.files.removed') });
   const remove = ({ id }: RoadFile) =>
-    removal.mutate({ params: { id } }, { onSuccess: () => setDoomed(undefined) });
+    removal.mutate(
+      { params: { id } },
+      { onSuccess: () => setDoomed((asked) => (asked?.id === id ? undefined : asked)) },
+    );
   const rank = ({ status }: RoadFile) => STATUS_ORDER.indexOf(status);
 
   if (files.length === 0)
