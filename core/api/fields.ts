@@ -5,7 +5,9 @@ import { isTimeZone } from '@/core/time/zones';
 /** Id of a catalogue record. Records that users make have UUIDs. */
 export const catalogueId = z.string().min(1).max(120);
 export const instant = z.iso.datetime({ offset: true });
-export const calendarDate = z.iso.date();
+export const calendarDate = z.iso
+  .date()
+  .refine((date) => date >= '1900' && date < '3000', 'Use a year from 1900 to 2999');
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 export const countryCode = z.string().regex(/^[A-Z]{2}$/, 'Use a two-letter country code');

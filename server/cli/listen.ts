@@ -3,6 +3,7 @@ import type { RunningServer } from '@/server/startServer';
 
 // Under the 30 seconds that supervisors usually allow.
 const STOP_DEADLINE_MS = 25_000;
+const IDLE_SWEEP_MS = 100;
 
 /** Listens until a signal asks for a clean stop. Resolves with the address. */
 export async function listen(server: RunningServer, host: string, port: number): Promise<string> {
@@ -20,6 +21,8 @@ export async function listen(server: RunningServer, host: string, port: number):
     isStopping = true;
     server.ctx.log.info('stopping');
     setTimeout(() => process.exit(1), STOP_DEADLINE_MS);
+    // A kept-alive connection would otherwise outlast its last answer by over a minute.
+    setInterval(() => server.app.server.closeIdleConnections(), IDLE_SWEEP_MS);
     await server.stop();
     process.exit(0);
   }

@@ -12,6 +12,7 @@ import { keepSocketOpen } from '@/core/api/liveSocket';
 import { DAY_MS, isoAfter, type Moment } from '@/core/time/zones';
 import type { Letter } from '@/server/adapters/courier';
 import { diskMedia } from '@/server/adapters/diskMedia';
+import type { MediaStore } from '@/server/adapters/mediaStore';
 import type { Settings } from '@/server/context';
 import type { Connection } from '@/server/db/database';
 import { entitlements } from '@/server/db/schema/accounts';
@@ -22,7 +23,11 @@ import { startServer, type StartOptions } from '@/server/startServer';
 
 import { openTestDatabase } from './databases';
 
-type TestServerOptions = StartOptions & { settings?: Partial<Settings>; connection?: Connection };
+type TestServerOptions = StartOptions & {
+  settings?: Partial<Settings>;
+  connection?: Connection;
+  media?: MediaStore;
+};
 type Person = { role?: StaffRole; member?: boolean; username?: string; timeZone?: string };
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
@@ -32,6 +37,7 @@ export type TestUser = Awaited<ReturnType<TestServer['signIn']>>;
 export async function startTestServer({
   settings,
   connection,
+  media,
   ...options
 }: TestServerOptions = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'wine-tour-guide-'));
@@ -50,7 +56,7 @@ export async function startTestServer({
         env: {},
         ...settings,
       },
-      media: diskMedia(join(dataDir, 'media')),
+      media: media ?? diskMedia(join(dataDir, 'media')),
       courier: { send: async (contact, letter) => void letters.push({ contact, ...letter }) },
       jobs: { start: async () => {}, nudge() {}, stop: async () => {} },
       now: () => frozenAt ?? new Date().toISOString(),
