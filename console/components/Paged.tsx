@@ -5,23 +5,24 @@ import { useTranslation } from 'react-i18next';
 
 import { call } from '@/console/api';
 import { Loaded } from '@/console/components/Loaded';
-import type { Endpoint } from '@/core/api/endpoint';
+import type { Endpoint, RequestParts } from '@/core/api/endpoint';
 
 type ListPage<Item> = { items: Item[]; nextCursor?: string };
 
 type PagedProps<Item> = {
   endpoint: Endpoint & { answer: { _output: ListPage<Item> } };
+  query?: RequestParts['query'];
   empty: ReactNode;
   children: (items: Item[]) => ReactNode;
 };
 
 /** A list that the server pages, with a button for the next page. */
-export function Paged<Item>({ endpoint, empty, children }: PagedProps<Item>) {
+export function Paged<Item>({ endpoint, query, empty, children }: PagedProps<Item>) {
   const { t } = useTranslation();
   const read = useInfiniteQuery({
-    queryKey: [endpoint.method, endpoint.path, 'pages'],
+    queryKey: [endpoint.method, endpoint.path, query, 'pages'],
     queryFn: ({ pageParam: cursor }) =>
-      call<Endpoint>(endpoint, { query: { cursor } }) as Promise<unknown> as Promise<
+      call<Endpoint>(endpoint, { query: { ...query, cursor } }) as Promise<unknown> as Promise<
         ListPage<Item>
       >,
     initialPageParam: undefined as string | undefined,
@@ -37,7 +38,7 @@ export function Paged<Item>({ endpoint, empty, children }: PagedProps<Item>) {
           loading={read.isFetchingNextPage}
           onClick={() => read.fetchNextPage()}
         >
-          {t('concierge.showMore')}
+          {t('shell.showMore')}
         </Button>
       )}
     </>

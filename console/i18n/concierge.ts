@@ -3,7 +3,6 @@ export const concierge = {
   intro: 'Members come first, then the earliest visit, then the oldest request.',
   lists: { label: 'Requests to show', queue: 'Queue', settled: 'Settled' },
   empty: { queue: 'Nobody is waiting', settled: 'Nothing has been settled yet' },
-  showMore: 'Show more',
   choose: 'Choose a request',
   chooseHint: 'New requests and messages arrive here by themselves.',
   member: 'Member',

@@ -103,8 +103,6 @@ export const editorial = {
     confirmAll: 'This changes the status of all {{count, number}} that match the filters.',
     export: 'Export',
     import: 'Import',
-    newer: 'Newer',
-    older: 'Older',
     previous: 'Previous page',
     next: 'Next page',
   },

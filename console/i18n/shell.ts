@@ -6,6 +6,7 @@ export const shell = {
   cancel: 'Cancel',
   save: 'Save',
   retry: 'Try again',
+  showMore: 'Show more',
   loading: 'Loading',
   signOut: 'Sign out',
   noRole: 'This account has no staff role. Ask an administrator to give it one.',

@@ -29,8 +29,8 @@ const WINES = [
   },
 ];
 
-/** Gives a traveller something on every screen, and returns the ids that the screens' paths need. */
-export async function season({ call }: Traveller) {
+/** Gives a traveller something on every screen, and returns the screens' paths. */
+export async function season({ call }: Pick<Traveller, 'call'>) {
   const params = { id: 'nz-marlborough' };
   await call(updateMe, { body: { displayName: 'Sample Traveller' } });
   const wineries = (await call(listRegionWineries, { params })).items.slice(0, 7);
@@ -70,13 +70,21 @@ export async function season({ call }: Traveller) {
     body: { plays: [], legsDone: 3, legCount: 3, endedAt: new Date().toISOString() },
   });
 
-  return {
-    choice,
-    wineryId,
-    entryId: entries[0]?.id,
-    requestId: request.id,
-    guidedTourId: guidedTour?.id,
-    bookingId: booking.id,
-    tourId: tour.id,
-  };
+  const paths = [
+    ['', 'regions', 'region/nz-marlborough', `winery/${wineryId}`, 'near-me'],
+    ['tours', 'tour/start', `tour/summary/${tour.id}`],
+    [
+      'tours?kind=guided',
+      `guided/${guidedTour?.id}`,
+      `guided/book?id=${guidedTour?.id}`,
+      'bookings',
+      `bookings/${booking.id}`,
+    ],
+    ['atlas', 'atlas/map', 'atlas/badges', 'atlas/timeline', 'atlas/saved', 'leaderboard'],
+    ['journal', `journal/${entries[0]?.id}`, 'journal/edit'],
+    ['more', 'feed', 'friends', 'podcasts', 'membership'],
+    ['concierge', `concierge/${request.id}`, `concierge/new?wineryId=${wineryId}`],
+    ['settings', 'settings/profile', 'settings/credits', 'settings/delete-account'],
+  ];
+  return { choice, paths: paths.flat() };
 }

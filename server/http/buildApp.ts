@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
@@ -20,6 +21,8 @@ import { limitRates } from '@/server/http/rateLimits';
 import { serveWebClients } from '@/server/http/webClients';
 
 const MAX_SOCKET_MESSAGE_BYTES = 1024;
+// In effect the catalogue's pages: for smaller answers it costs more time than it saves.
+const COMPRESS_FROM_BYTES = 128 * 1024;
 // Long enough to upload a large road file.
 const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
 
@@ -62,6 +65,13 @@ export async function buildApp(ctx: Context, features: Feature[]): Promise<Fasti
     },
   });
   await limitRates(app, ctx);
+  await app.register(compress, {
+    threshold: COMPRESS_FROM_BYTES,
+    encodings: ['gzip'],
+    customTypes: /^application\/json/,
+    zlibOptions: { level: 3 },
+    globalDecompression: false,
+  });
   await app.register(multipart);
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   await app.register(swagger, {

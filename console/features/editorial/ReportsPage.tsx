@@ -3,11 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
-import { useRead, useWrite } from '@/console/api';
+import { useWrite } from '@/console/api';
 import { choicesOf } from '@/console/components/form/fields';
-import { Loaded } from '@/console/components/Loaded';
 import { Empty, Page } from '@/console/components/Page';
-import { useCursor } from '@/console/components/useCursor';
+import { Paged } from '@/console/components/Paged';
 import { momentText } from '@/console/features/editorial/parts/formats';
 import { editLink } from '@/console/features/editorial/parts/links';
 import { Toggles } from '@/console/features/editorial/parts/status';
@@ -39,57 +38,52 @@ export default function ReportsPage() {
 
 function Reports({ state }: { state: ReportState }) {
   const { t } = useTranslation();
-  const { cursor, pager } = useCursor();
-  const reports = useRead(listProblemReports, { query: { state, cursor } });
   const mark = useWrite(resolveProblemReport);
   const isOpen = state === 'open';
   return (
-    <Loaded read={reports}>
-      {({ items, nextCursor }) => (
-        <>
-          {items.length === 0 && (
-            <Empty
-              title={t('editorial.reports.empty')}
-              message={t('editorial.reports.emptyHint')}
-            />
-          )}
-          {items.map(({ id, wineryId, wineryName, regionName, kind, note, createdAt }) => (
-            <Card key={id} component="article">
-              <Group gap="sm">
-                <Title order={2} size="h4">
-                  {wineryName}
-                </Title>
-                <Badge color="wine">{t(`editorial.reports.kinds.${kind}`)}</Badge>
-                <Button
-                  size="xs"
-                  variant="subtle"
-                  ml="auto"
-                  component={Link}
-                  to={editLink('wineries', wineryId)}
-                >
-                  {t('editorial.reports.edit')}
-                </Button>
-                <Button
-                  size="xs"
-                  variant="light"
-                  onClick={() => mark.mutate({ params: { id }, body: { resolved: isOpen } })}
-                >
-                  {t(isOpen ? 'editorial.reports.resolve' : 'editorial.reports.reopen')}
-                </Button>
-              </Group>
-              <Text size="sm" c="dimmed">
-                {regionName} · {momentText(createdAt)}
+    <Paged
+      endpoint={listProblemReports}
+      query={{ state }}
+      empty={
+        <Empty title={t('editorial.reports.empty')} message={t('editorial.reports.emptyHint')} />
+      }
+    >
+      {(items) =>
+        items.map(({ id, wineryId, wineryName, regionName, kind, note, createdAt }) => (
+          <Card key={id} component="article">
+            <Group gap="sm">
+              <Title order={2} size="h4">
+                {wineryName}
+              </Title>
+              <Badge color="wine">{t(`editorial.reports.kinds.${kind}`)}</Badge>
+              <Button
+                size="xs"
+                variant="subtle"
+                ml="auto"
+                component={Link}
+                to={editLink('wineries', wineryId)}
+              >
+                {t('editorial.reports.edit')}
+              </Button>
+              <Button
+                size="xs"
+                variant="light"
+                onClick={() => mark.mutate({ params: { id }, body: { resolved: isOpen } })}
+              >
+                {t(isOpen ? 'editorial.reports.resolve' : 'editorial.reports.reopen')}
+              </Button>
+            </Group>
+            <Text size="sm" c="dimmed">
+              {regionName} · {momentText(createdAt)}
+            </Text>
+            {note && (
+              <Text mt="xs" style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
+                {note}
               </Text>
-              {note && (
-                <Text mt="xs" style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
-                  {note}
-                </Text>
-              )}
-            </Card>
-          ))}
-          {pager(nextCursor)}
-        </>
-      )}
-    </Loaded>
+            )}
+          </Card>
+        ))
+      }
+    </Paged>
   );
 }

@@ -5,7 +5,7 @@ import { Link } from 'react-router';
 import { useRead, useWrite } from '@/console/api';
 import { Loaded } from '@/console/components/Loaded';
 import { Empty, Page } from '@/console/components/Page';
-import { useCursor } from '@/console/components/useCursor';
+import { Paged } from '@/console/components/Paged';
 import { BookingStatus, Guest, TurnAwayButton } from '@/console/features/operator/bookingParts';
 import { moneyText, partyText, timeThere } from '@/console/features/operator/formats';
 import { WithBusiness } from '@/console/features/operator/WithBusiness';
@@ -98,39 +98,33 @@ function WaitingCard({ booking }: { booking: GuestBooking }) {
 
 function AllBookings() {
   const { t } = useTranslation();
-  const { cursor, pager } = useCursor();
   return (
-    <Loaded read={useRead(listGuestBookings, { query: { cursor } })}>
-      {({ items, nextCursor }) => (
-        <>
-          <Card p={0}>
-            {items.length === 0 ? (
-              <Empty
-                title={t('operator.bookings.empty')}
-                message={t('operator.bookings.emptyHint')}
-              />
-            ) : (
-              <Table.ScrollContainer minWidth={720} type="native">
-                <Table
-                  horizontalSpacing="md"
-                  data={{
-                    head: COLUMNS.map((column) => t(`operator.columns.${column}`)),
-                    body: items.map((booking) => [
-                      <Guest key="guest" booking={booking} />,
-                      <DepartureLink key="tour" booking={booking} />,
-                      booking.partySize,
-                      moneyText(booking),
-                      referenceOf(booking.id),
-                      <BookingStatus key="status" booking={booking} />,
-                    ]),
-                  }}
-                />
-              </Table.ScrollContainer>
-            )}
-          </Card>
-          {pager(nextCursor)}
-        </>
+    <Paged
+      endpoint={listGuestBookings}
+      empty={
+        <Empty title={t('operator.bookings.empty')} message={t('operator.bookings.emptyHint')} />
+      }
+    >
+      {(items) => (
+        <Card p={0}>
+          <Table.ScrollContainer minWidth={720} type="native">
+            <Table
+              horizontalSpacing="md"
+              data={{
+                head: COLUMNS.map((column) => t(`operator.columns.${column}`)),
+                body: items.map((booking) => [
+                  <Guest key="guest" booking={booking} />,
+                  <DepartureLink key="tour" booking={booking} />,
+                  booking.partySize,
+                  moneyText(booking),
+                  referenceOf(booking.id),
+                  <BookingStatus key="status" booking={booking} />,
+                ]),
+              }}
+            />
+          </Table.ScrollContainer>
+        </Card>
       )}
-    </Loaded>
+    </Paged>
   );
 }

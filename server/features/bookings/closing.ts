@@ -49,7 +49,14 @@ export async function closeBookings(ctx: Context, tx: Db, userId: string): Promi
   for (const booking of await tx.select().from(bookings).where(which)) {
     await cancelAsGuest({ ctx, tx }, booking, now);
   }
-  if (hosted) await cancelDepartures({ ctx, tx }, hosted, 'We no longer run tours.');
+  if (hosted) {
+    await cancelDepartures({ ctx, tx }, hosted, 'We no longer run tours.');
+    // Money records keep the business's name, but its phone may be a person's own.
+    await tx
+      .update(bookings)
+      .set({ operatorPhone: '' })
+      .where(eq(bookings.operatorId, business.id));
+  }
   // Last, because it locks the operator's row, which others' bookings refer to.
   await tx.update(operators).set({ vetted: false, userId: null, phone: '' }).where(isOwn);
 }

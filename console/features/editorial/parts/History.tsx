@@ -2,10 +2,8 @@ import { Anchor, Text, Timeline } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
-import { useRead } from '@/console/api';
-import { Loaded } from '@/console/components/Loaded';
 import { Empty } from '@/console/components/Page';
-import { useCursor } from '@/console/components/useCursor';
+import { Paged } from '@/console/components/Paged';
 import { fieldLabel, momentText, type FieldName } from '@/console/features/editorial/parts/formats';
 import { editLink } from '@/console/features/editorial/parts/links';
 import { listEdits, type FieldChange, type RecordKind } from '@/core/api/editorialStaff';
@@ -32,42 +30,38 @@ export function ChangeList({ changes }: { changes: FieldChange[] }) {
 /** One record's history, or with no record all that staff have done. */
 export function History({ of }: { of?: { kind: RecordKind; recordId: string } }) {
   const { t } = useTranslation();
-  const { cursor, pager } = useCursor();
-  const edits = useRead(listEdits, { query: { ...of, cursor } });
   return (
-    <Loaded read={edits}>
-      {({ items, nextCursor }) => (
-        <>
-          {items.length === 0 && (
-            <Empty title={t('editorial.list.nothing')} message={t('editorial.history.empty')} />
+    <Paged
+      endpoint={listEdits}
+      query={of}
+      empty={<Empty title={t('editorial.list.nothing')} message={t('editorial.history.empty')} />}
+    >
+      {(items) => (
+        <Timeline active={items.length} bulletSize={12} lineWidth={2} my="sm">
+          {items.map(
+            ({ id, kind, recordId, title, action, via, editorName, fileName, at, changes }) => (
+              <Timeline.Item
+                key={id}
+                title={
+                  !of && (
+                    <Anchor component={Link} to={editLink(kind, recordId)} fw={600} lh={1}>
+                      {title}
+                    </Anchor>
+                  )
+                }
+              >
+                <Text size="sm" c="dimmed">
+                  {t(`editorial.history.${action}`, {
+                    who: editorName ?? t(`editorial.history.via.${via}`),
+                  })}{' '}
+                  {fileName && t('editorial.history.from', { fileName })} · {momentText(at)}
+                </Text>
+                <ChangeList changes={changes} />
+              </Timeline.Item>
+            ),
           )}
-          <Timeline active={items.length} bulletSize={12} lineWidth={2} my="sm">
-            {items.map(
-              ({ id, kind, recordId, title, action, via, editorName, fileName, at, changes }) => (
-                <Timeline.Item
-                  key={id}
-                  title={
-                    !of && (
-                      <Anchor component={Link} to={editLink(kind, recordId)} fw={600} lh={1}>
-                        {title}
-                      </Anchor>
-                    )
-                  }
-                >
-                  <Text size="sm" c="dimmed">
-                    {t(`editorial.history.${action}`, {
-                      who: editorName ?? t(`editorial.history.via.${via}`),
-                    })}{' '}
-                    {fileName && t('editorial.history.from', { fileName })} · {momentText(at)}
-                  </Text>
-                  <ChangeList changes={changes} />
-                </Timeline.Item>
-              ),
-            )}
-          </Timeline>
-          {pager(nextCursor)}
-        </>
+        </Timeline>
       )}
-    </Loaded>
+    </Paged>
   );
 }
