@@ -93,10 +93,16 @@ function ownCheckIn(userId: string, id: string) {
 
 async function share(tx: Db, checkIn: CheckInRow, badges: Award[]) {
   const actorId = checkIn.userId;
-  await postToFeed(tx, { actorId, type: 'checkIn', refId: checkIn.id, createdAt: checkIn.at });
-  for (const { awardId, earnedAt } of badges) {
-    await postToFeed(tx, { actorId, type: 'badge', refId: awardId, createdAt: earnedAt });
-  }
+  await postToFeed(
+    tx,
+    { actorId, type: 'checkIn', refId: checkIn.id, createdAt: checkIn.at },
+    ...badges.map(({ awardId, earnedAt }) => ({
+      actorId,
+      type: 'badge' as const,
+      refId: awardId,
+      createdAt: earnedAt,
+    })),
+  );
 }
 
 /** A badge's post would give away the visit that earned it, so the two go together. */

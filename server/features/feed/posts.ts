@@ -7,8 +7,8 @@ import { feedItems } from '@/server/db/schema/feed';
 type Post = { actorId: string; type: PostType; refId: string; createdAt: string };
 
 /** Repeatable: a record is posted once, and keeps its first time and its cheers. */
-export async function postToFeed(tx: Db, post: Post): Promise<void> {
-  await tx.insert(feedItems).values(post).onConflictDoNothing();
+export async function postToFeed(tx: Db, ...posts: [Post, ...Post[]]): Promise<void> {
+  await tx.insert(feedItems).values(posts).onConflictDoNothing();
 }
 
 /** Takes the cheers with it. */
