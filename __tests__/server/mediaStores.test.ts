@@ -11,7 +11,7 @@ import { diskMedia } from '@/server/adapters/diskMedia';
 import type { MediaStore } from '@/server/adapters/mediaStore';
 import { openS3Media, type S3Settings } from '@/server/adapters/s3Media';
 
-const { TEST_S3_ACCOUNT } = process.env;
+const TEST_S3_ACCOUNT = process.env.TEST_S3_ACCOUNT;
 
 async function expectToKeepFiles(media: MediaStore) {
   const large = randomBytes(11 * 1024 * 1024);
