@@ -1,7 +1,7 @@
 import type { BadgeRule, BadgeTier } from '@/core/badges/terms';
 import { palette } from '@/core/look/palette';
 
-export type Metal = { shine: string; body: string; shade: string; edge: string };
+type Metal = { shine: string; body: string; shade: string; edge: string };
 
 export const metals: Record<BadgeTier, Metal> = {
   bronze: { shine: '#F3CBA0', body: '#C5834A', shade: '#8F5225', edge: '#5F3414' },

@@ -39,7 +39,7 @@ test('Acceptance check 4: 800 m away is too far, and nothing is saved', async ({
   await standNearCloudyBay(traveller, 800);
   await button(page, 'Check in').click();
   await expect(heading(page, 'Too far away')).toBeVisible();
-  await expect(page.getByText(/You’re 8[01]0 m from Cloudy Bay/)).toBeVisible();
+  await expect(page.getByText(/You’re 8[01]0\sm from Cloudy Bay/)).toBeVisible();
   expect(await savedCheckIns(traveller)).toEqual([]);
 
   await button(page, 'Put me at this winery').click();

@@ -18,7 +18,7 @@ type ReadOptions = {
 type ListEndpoint = Endpoint & { answer: { _output: { items: unknown[]; nextCursor?: string } } };
 type Page<E extends ListEndpoint> = E['answer']['_output'];
 
-export function readKey({ method, path }: Endpoint, input: object = {}): unknown[] {
+function readKey({ method, path }: Endpoint, input: object = {}): unknown[] {
   return [method, path, input];
 }
 

@@ -1,9 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
 import type { NarrationClip, TourLeg, TourPlan } from '@/core/api/tours';
 import { instantAt, wallClock } from '@/core/time/zones';
 import { planDay, type Visit } from '@/core/tours/dayPlan';
 import { MIN_STOPS, ORIGIN_ID } from '@/core/tours/rules';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useDraftPlan } from '@/hooks/useDraftPlan';
+import { useFreshDraft } from '@/hooks/useFreshDraft';
 import { useNow } from '@/hooks/useNow';
 import { useDraft } from '@/stores/draft';
 
@@ -23,8 +26,9 @@ export type BuilderStop = {
 
 /** The draft joined with its route, the catalogue and the day's timetable. */
 export function useBuilder() {
+  const { t } = useTranslation();
   const draft = useDraft();
-  const { wineryById, regionById } = useCatalogue();
+  const { wineryById, regionById, status } = useCatalogue();
   const read = useDraftPlan({ keepPrevious: true });
   const now = useNow();
 
@@ -34,9 +38,11 @@ export function useBuilder() {
   const places = draft.stopIds.map((id) => {
     const winery = wineryById.get(id);
     const timeZone = regionById.get(winery?.regionId ?? '')?.timeZone ?? 'UTC';
-    return { id, name: winery?.name ?? '…', schedule: winery?.schedule ?? null, timeZone };
+    const name = winery?.name ?? t('tours.builder.unlisted');
+    return { id, name, schedule: winery?.schedule ?? null, timeZone };
   });
   const timeZone = places[0]?.timeZone ?? 'UTC';
+  useFreshDraft(status === 'ready' ? timeZone : undefined);
   const leaveAt = draft.leaveAt ?? likelyStart(now, timeZone);
   const startAt = instantAt(leaveAt.date, leaveAt.time, timeZone);
   const day =

@@ -15,7 +15,7 @@ export const call = createApiCall({
   onReachable: serverReachable.emit,
 });
 
-export function currentToken(): string | null {
+function currentToken(): string | null {
   return sessionToken;
 }
 

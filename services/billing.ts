@@ -9,7 +9,7 @@ import { call } from '@/services/api';
 type MembershipStatus = Pick<User, 'membership' | 'memberUntil'>;
 
 /** The app stores' billing. Whatever implements it, the server's Entitlements decide who is a member. */
-export type Billing = {
+type Billing = {
   /** Empty where nothing can be bought. `price` is worded by the store. */
   getProducts(): Promise<{ id: ProductId; price: string }[]>;
   purchase(productId: ProductId): Promise<MembershipStatus>;

@@ -1,17 +1,12 @@
-import {
-  createAudioPlayer,
-  type AudioMetadata,
-  type AudioPlayer,
-  type AudioStatus,
-} from 'expo-audio';
+import type { AudioMetadata, AudioPlayer, AudioStatus } from 'expo-audio';
 import { Platform } from 'react-native';
 
 import { claimAudioForPodcast, onNarrationStart } from '@/services/audio/mode';
+import { createLastingPlayer } from '@/services/audio/player';
 import { createSignal } from '@/services/signal';
 
 export const podcastStatus = createSignal<AudioStatus>();
 
-// Not a hook's player, which would be released with its screen.
 let player: AudioPlayer | undefined;
 let isOnLockScreen = false;
 
@@ -21,10 +16,7 @@ onNarrationStart(() => {
 });
 
 export async function loadPodcast(uri: string, fromS: number): Promise<void> {
-  if (!player) {
-    player = createAudioPlayer(null);
-    player.addListener('playbackStatusUpdate', podcastStatus.emit);
-  }
+  player ??= createLastingPlayer(podcastStatus.emit);
   player.pause();
   player.replace({ uri });
   if (fromS > 0) await player.seekTo(fromS);

@@ -3,16 +3,34 @@ import Toast from 'react-native-toast-message';
 import { describeFailure } from '@/i18n/formats';
 import { haptic } from '@/services/haptics';
 
-export const TOAST_MS = 4500;
+const TOAST_MS = 4500;
 
 export type ToastAction = { label: string; onPress: () => void };
 
+let showing: { text: string; action?: ToastAction; until: number } | undefined;
+
 /** One at a time: a new toast replaces the last. */
 export function showToast(text: string, action?: ToastAction): void {
-  Toast.show({ type: 'snackbar', text1: text, props: { action }, visibilityTime: TOAST_MS });
+  showing = { text, action, until: Date.now() + TOAST_MS };
+  presentToast();
 }
 
 export function showFailure(error: unknown): void {
   haptic.failure();
   showToast(describeFailure(error));
+}
+
+/** Gives the toast to the topmost host for the time that it has left, if any. */
+export function presentToast(): void {
+  const toast = showing;
+  if (!toast || toast.until <= Date.now()) return;
+  Toast.show({
+    type: 'snackbar',
+    text1: toast.text,
+    props: { action: toast.action },
+    visibilityTime: toast.until - Date.now(),
+    onHide: () => {
+      if (showing === toast) showing = undefined;
+    },
+  });
 }

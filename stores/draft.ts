@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import type { RouteChoice } from '@/core/api/tours';
+import type { Position } from '@/core/geo/distance';
 import { MAX_STOPS } from '@/core/tours/rules';
 import { storedAs } from '@/stores/persisted';
 import { onAccountLeft } from '@/stores/session';
@@ -10,6 +11,8 @@ import { onAccountLeft } from '@/stores/session';
 /** The tour being built. Its `id` becomes the tour's id on Start. */
 export type Draft = RouteChoice & {
   id: string;
+  /** When `origin` was read, in milliseconds. */
+  locatedAt?: number;
   /** The day's start as YYYY-MM-DD and HH:mm at the first stop. Unset means now, or the next morning. */
   leaveAt?: { date: string; time: string };
   /** Minutes at each stop, where they differ from the default. */
@@ -33,6 +36,11 @@ export function newDraft(fields: Partial<Draft> = {}): void {
 
 export function changeDraft(changes: Partial<Omit<Draft, 'id'>>): void {
   useDraft.setState(changes);
+}
+
+/** The fields that start a draft from this position, read just now, or else from its first stop. */
+export function originAt(here: Position | undefined): Pick<Draft, 'origin' | 'locatedAt'> {
+  return { origin: here && { lat: here.lat, lng: here.lng }, locatedAt: here && Date.now() };
 }
 
 /** False when the tour is full. */

@@ -21,7 +21,7 @@ const LONGEST_RETRY_MS = 60 * SECOND_MS;
 /** How long a traveller watches a spinner before hearing that the write is safe and waiting. */
 const PATIENCE_MS = 5 * SECOND_MS;
 
-export type WriteDefinition<Payload = unknown, Result = unknown> = WriteKind<Payload, Result> & {
+type WriteDefinition<Payload = unknown, Result = unknown> = WriteKind<Payload, Result> & {
   /** What to say, once, about a write that was refused with nobody watching. It is then dropped. */
   describeRefusal?(payload: Payload, reason: string): string;
   /** News worth a toast, from a write that went out with nobody watching. */

@@ -6,7 +6,7 @@ import type { Units } from '@/i18n/formats';
 import { storedAs } from '@/stores/persisted';
 
 /** Choices that belong to this phone rather than to the account. */
-export type Preferences = { ducking: boolean; spokenDirections: boolean; units: Units };
+type Preferences = { ducking: boolean; spokenDirections: boolean; units: Units };
 
 const { measurementSystem, regionCode } = getLocales()[0];
 // Browsers report no measurement system.

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Benefits } from '@/components/membership/Benefits';
 import { Offers } from '@/components/membership/Offers';
 import { Banner } from '@/components/ui/Banner';
-import { goBack } from '@/components/ui/Header';
 import { IconDisc } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
@@ -14,6 +13,7 @@ import { size } from '@/constants/theme';
 import { FREE_STARTS_PER_MONTH } from '@/core/tours/rules';
 import { useUser } from '@/hooks/useUser';
 import { formatMoment } from '@/i18n/formats';
+import { goBack } from '@/services/navigation';
 import { refreshUser } from '@/stores/session';
 
 /** With a `reason`, joining leads back to whatever needed it, such as the draft tour. */

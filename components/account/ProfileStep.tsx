@@ -5,9 +5,9 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { UsernameField } from '@/components/account/UsernameField';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { FormField } from '@/components/ui/Field';
 import { PickerField } from '@/components/ui/FieldFrame';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { RowGroup, SwitchRow } from '@/components/ui/Row';
@@ -57,14 +57,7 @@ export function ProfileStep({ onDone }: { onDone: () => void }) {
       <Text role="heading" aria-level={2} variant="title">
         {t('account.welcome.profileTitle')}
       </Text>
-      <FormField
-        control={control}
-        name="username"
-        label={t('account.welcome.username')}
-        hint={t('account.welcome.usernameHint')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <UsernameField control={control} name="username" />
       <PickerField
         label={t('account.welcome.homeCountry')}
         value={country.value ? countryName(country.value) : undefined}

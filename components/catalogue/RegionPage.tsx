@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PageMap } from '@/components/catalogue/PageMap';
-import { useSuggestedTour } from '@/components/catalogue/useSuggestedTour';
 import { WineryCard } from '@/components/catalogue/WineryCard';
 import { MapDisc } from '@/components/map/MapDisc';
 import { RegionGuidedTours } from '@/components/marketplace/RegionGuidedTours';
@@ -20,6 +19,7 @@ import type { Region } from '@/core/api/catalogue';
 import { boxOfRegion } from '@/core/catalogue/featured';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useNow } from '@/hooks/useNow';
+import { useSuggestedTour } from '@/hooks/useSuggestedTour';
 import { useUser } from '@/hooks/useUser';
 import { countryName, formatNumber } from '@/i18n/formats';
 import { clearFilters, type CatalogueView } from '@/stores/catalogueView';

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -20,23 +19,17 @@ const blankReport = (): ProblemReport => ({ id: randomUUID(), kind: 'hours', not
 /** Closing it, or a failure to send, keeps what was typed. */
 export function ReportSheet({ wineryId, visible, onClose }: ReportSheetProps) {
   const { t } = useTranslation();
-  const { mutate, isPending, isSuccess, reset: forgetSending } = useWrite(reportProblem);
+  const { mutate, isPending } = useWrite(reportProblem);
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(reportProblem.body),
     defaultValues: blankReport(),
   });
   const { field: kind } = useController({ control, name: 'kind' });
 
-  // A toast shown any sooner would leave with the sheet.
-  useEffect(() => {
-    if (!isSuccess || visible) return;
-    showToast(t('explore.report.thanks'));
-    forgetSending();
-  }, [isSuccess, visible, forgetSending, t]);
-
   function sent() {
     reset(blankReport());
     onClose();
+    showToast(t('explore.report.thanks'));
   }
   const send = handleSubmit((body) =>
     mutate({ params: { id: wineryId }, body }, { onSuccess: sent }),

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 
-import { useBottomClearance } from '@/components/ui/clearance';
 import { colors, floatingShadow, radius, space } from '@/constants/theme';
+import { useBottomClearance } from '@/hooks/useClearance';
 
 /** Stacks what floats just above the tab bar. Touches between its children fall through. */
 export function Dock({ children, onLayout }: Pick<ViewProps, 'children' | 'onLayout'>) {

@@ -12,7 +12,6 @@ import { WinerySheet } from '@/components/explore/WinerySheet';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { IconButton } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
-import { useBottomClearance } from '@/components/ui/clearance';
 import { Inline } from '@/components/ui/Layout';
 import { size, space } from '@/constants/theme';
 import type { Winery } from '@/core/api/catalogue';
@@ -20,6 +19,7 @@ import { boxOfRegion, featuredRegion, isTourable } from '@/core/catalogue/featur
 import type { Position } from '@/core/geo/distance';
 import { atLeast, boxAround, boxNear, WORLD_BOX, type Box } from '@/core/maps/box';
 import { useCatalogue } from '@/hooks/useCatalogue';
+import { useBottomClearance } from '@/hooks/useClearance';
 import { useUser } from '@/hooks/useUser';
 import { changeView, useCatalogueView } from '@/stores/catalogueView';
 import { useDraft } from '@/stores/draft';

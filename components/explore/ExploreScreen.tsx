@@ -7,11 +7,11 @@ import { SearchBand } from '@/components/catalogue/SearchBand';
 import { ExploreFilters } from '@/components/explore/ExploreFilters';
 import { ExploreList } from '@/components/explore/ExploreList';
 import { ExploreMap } from '@/components/explore/ExploreMap';
-import { usePosition } from '@/components/explore/usePosition';
 import { Screen } from '@/components/ui/Screen';
 import { colors, space } from '@/constants/theme';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useCatalogueSearch } from '@/hooks/useCatalogueSearch';
+import { usePosition } from '@/hooks/usePosition';
 import { changeView, useCatalogueView } from '@/stores/catalogueView';
 
 export function ExploreScreen() {

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { StoryRow } from '@/components/catalogue/StoryRow';
-import { useSuggestedTour } from '@/components/catalogue/useSuggestedTour';
 import { DockCard } from '@/components/explore/Dock';
 import { DockHeading } from '@/components/explore/DockHeading';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { getWinery, type Region } from '@/core/api/catalogue';
 import { isTourable } from '@/core/catalogue/featured';
 import { useRead } from '@/hooks/useApi';
+import { useSuggestedTour } from '@/hooks/useSuggestedTour';
 import { countryName } from '@/i18n/formats';
 
 /** The first step for someone with no tour: hear a story now, or take a ready-made day. */

@@ -11,9 +11,9 @@ import { FormField } from '@/components/ui/Field';
 import { Column, Inline } from '@/components/ui/Layout';
 import { RowGroup, SwitchRow } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
-import { useLeaveOnceSaved } from '@/components/ui/useLeaveOnceSaved';
 import type { LocalEntry } from '@/core/journal/unsent';
 import { useEntryForm } from '@/hooks/useEntryForm';
+import { useLeaveOnceSaved } from '@/hooks/useLeaveOnceSaved';
 
 type EntryEditorProps = { existing?: LocalEntry; wineryId?: string };
 

@@ -7,7 +7,6 @@ import { Stars } from '@/components/journal/Stars';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { goBack } from '@/components/ui/Header';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Row, RowGroup, SwitchRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -15,6 +14,7 @@ import { colors, space } from '@/constants/theme';
 import { MAX_RATING } from '@/core/journal/rules';
 import type { LocalEntry } from '@/core/journal/unsent';
 import { formatMoment } from '@/i18n/formats';
+import { goBack } from '@/services/navigation';
 import { showFailure, showToast } from '@/services/toast';
 import { deleteFromJournal, saveToJournal } from '@/stores/journalWrites';
 

@@ -9,7 +9,7 @@ import { boxAround, type Box } from '@/core/maps/box';
 export const MAX_MARKERS = 150;
 const TILE_POINTS = 512;
 
-export type PinCluster = Position & { key: string; count: number; box: () => Box };
+type PinCluster = Position & { key: string; count: number; box: () => Box };
 
 export function indexPins(pins: readonly MapPin[]) {
   const index = new Supercluster<MapPin>(CLUSTERING).load(

@@ -121,7 +121,12 @@ function RegionListings({ regionId }: { regionId: string }) {
 }
 
 const styles = StyleSheet.create({
-  top: { paddingHorizontal: space.gutter, paddingTop: space.md, paddingBottom: space.xs },
+  top: {
+    flexWrap: 'wrap',
+    paddingHorizontal: space.gutter,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
   region: { flexShrink: 1 },
   list: { paddingTop: space.xs },
 });

@@ -37,7 +37,7 @@ export function StoryCard({ tour: { plan, state } }: { tour: ActiveTour }) {
               <Text variant="caption">{[clip.narratorName, clip.narratorRole].join(' · ')}</Text>
             </Column>
             <IconButton
-              icon={['text.quote', 'notes']}
+              icon="transcript"
               label={t('player.story.transcript')}
               onPress={() => setReading(clip)}
             />

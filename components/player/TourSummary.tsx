@@ -9,7 +9,6 @@ import { TranscriptSheet } from '@/components/player/StoryCard';
 import { RouteMap } from '@/components/tours/RouteMap';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { goBack } from '@/components/ui/Header';
 import { IconDisc } from '@/components/ui/Icon';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Row, RowGroup } from '@/components/ui/Row';
@@ -22,6 +21,7 @@ import type { NarrationClip } from '@/core/api/tours';
 import type { Recap } from '@/core/tours/recap';
 import { useDistanceFormat } from '@/hooks/useDistanceFormat';
 import { formatMoment } from '@/i18n/formats';
+import { goBack } from '@/services/navigation';
 import { newDraft } from '@/stores/draft';
 
 export function TourSummary({ recap }: { recap: Recap }) {
@@ -140,7 +140,7 @@ function Stories({ title, clips }: { title: string; clips: NarrationClip[] }) {
               <StoryRow story={clip} />
             </Column>
             <IconButton
-              icon={['text.quote', 'notes']}
+              icon="transcript"
               label={t('player.story.transcriptOf', { title: clip.title })}
               onPress={() => setReading(clip)}
             />

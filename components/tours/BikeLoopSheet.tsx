@@ -17,7 +17,7 @@ import { useCatalogue } from '@/hooks/useCatalogue';
 import { useDistanceFormat } from '@/hooks/useDistanceFormat';
 import { describeFailure } from '@/i18n/formats';
 import { call } from '@/services/api';
-import { newDraft, useDraft } from '@/stores/draft';
+import { newDraft, originAt, useDraft } from '@/stores/draft';
 import { locate } from '@/stores/location';
 
 const LENGTH_M = { min: 5000, max: BIKE_LOOP_LIMIT_M, step: 5000 };
@@ -36,7 +36,7 @@ export function BikeLoopSheet({ onClose }: { onClose: () => void }) {
       if (!place) throw new Refusal(400, 'noPosition', t('tours.builder.noPosition'));
       const near = { lat: place.lat, lng: place.lng };
       const { stopIds } = await call(suggestBikeLoop, { body: { near, distanceM } });
-      newDraft({ mode: 'bike', loop: true, stopIds, origin: from ? undefined : near });
+      newDraft({ mode: 'bike', loop: true, stopIds, ...originAt(from ? undefined : near) });
       onClose();
       router.push('/tour/builder');
     },

@@ -11,7 +11,7 @@ import type { Builder } from '@/hooks/useBuilder';
 import { useNow } from '@/hooks/useNow';
 import { formatMoment } from '@/i18n/formats';
 import { showToast } from '@/services/toast';
-import { changeDraft } from '@/stores/draft';
+import { changeDraft, originAt } from '@/stores/draft';
 import { locate } from '@/stores/location';
 
 /** How the day is travelled: mode, loop, where from and when. */
@@ -28,7 +28,7 @@ export function TourOptions({
   async function setFromHere(fromHere: boolean) {
     const fix = fromHere ? await locate() : undefined;
     if (fromHere && !fix) showToast(t('tours.builder.noPosition'));
-    changeDraft({ origin: fix && { lat: fix.lat, lng: fix.lng } });
+    changeDraft(originAt(fix));
   }
 
   return (

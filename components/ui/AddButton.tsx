@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
-import { useBottomClearance } from '@/components/ui/clearance';
 import { colors, space } from '@/constants/theme';
+import { useBottomClearance } from '@/hooks/useClearance';
 
 const DIAMETER = 60;
 

@@ -1,19 +1,19 @@
-import { router } from 'expo-router';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/Button';
-import { InsideTabs } from '@/components/ui/clearance';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
 import { colors, size, space } from '@/constants/theme';
+import { InsideTabs } from '@/hooks/useClearance';
+import { goBack } from '@/services/navigation';
 
 const LONG_TITLE = 17;
 const VERY_LONG_TITLE = 24;
 
-export type HeaderAction = { icon: IconName; label: string; onPress: () => void };
+type HeaderAction = { icon: IconName; label: string; onPress: () => void };
 
 export type HeaderProps = {
   title: string;
@@ -28,7 +28,7 @@ export function Header({ title, left, right, band }: HeaderProps) {
   const { t } = useTranslation();
   const isTab = use(InsideTabs);
   const back: HeaderAction = {
-    icon: ['chevron.left', 'arrow_back'],
+    icon: 'back',
     label: t('common.back'),
     onPress: goBack,
   };
@@ -54,12 +54,6 @@ export function Header({ title, left, right, band }: HeaderProps) {
       {band}
     </View>
   );
-}
-
-/** A screen opened by a link has nothing behind it. */
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 function Side({ action }: { action?: HeaderAction | null }) {

@@ -1,7 +1,7 @@
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 
-import { useBottomClearance } from '@/components/ui/clearance';
 import { space } from '@/constants/theme';
+import { useBottomClearance } from '@/hooks/useClearance';
 
 const ROOM_FOR_ADD_BUTTON = 64;
 

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
 import { OfflineBanner } from '@/components/ui/Banner';
-import { useBottomClearance } from '@/components/ui/clearance';
 import { Header, type HeaderProps } from '@/components/ui/Header';
 import { colors, space } from '@/constants/theme';
+import { useBottomClearance } from '@/hooks/useClearance';
 
 type ScreenProps = HeaderProps & {
   children: ReactNode;

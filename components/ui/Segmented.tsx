@@ -51,12 +51,15 @@ export function Segmented<Value extends string | number>({
 const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: space.xxs,
     borderRadius: radius.button,
     backgroundColor: colors.card,
   },
   segment: {
-    flex: 1,
+    // Sized by its label, so that a long word in large text is never cut.
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: size.touch,
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
-import { useTabBarBottom } from '@/components/ui/clearance';
 import { Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { colors, radius, size, space } from '@/constants/theme';
+import { useTabBarBottom } from '@/hooks/useClearance';
 
 type SheetProps = {
   visible: boolean;

@@ -3,11 +3,11 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { useTabBarBottom } from '@/components/ui/clearance';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, floatingShadow, radius, size, space } from '@/constants/theme';
+import { useTabBarBottom } from '@/hooks/useClearance';
 
 const TABS = [
   { name: 'index', icon: 'explore' },

@@ -1,15 +1,18 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { useTabBarBottom } from '@/components/ui/clearance';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, floatingShadow, radius, size, space } from '@/constants/theme';
-import type { ToastAction } from '@/services/toast';
+import { useTabBarBottom } from '@/hooks/useClearance';
+import { presentToast, type ToastAction } from '@/services/toast';
 
 const CONFIG: ToastConfig = { snackbar: Snackbar };
 
 export function ToastHost() {
+  // A host that leaves with its sheet hands the toast to the one beneath.
+  useEffect(() => presentToast, []);
   return (
     <Toast
       config={CONFIG}

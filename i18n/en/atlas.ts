@@ -105,6 +105,7 @@ export const atlas = {
     title: 'Saved for later',
     emptyTitle: 'Nothing saved yet',
     empty: 'Tap “Save” on a winery, and your next trip will go there first.',
+    browse: 'Find wineries on the map',
   },
   export: {
     title: 'Export my visits',

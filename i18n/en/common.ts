@@ -39,15 +39,16 @@ export const common = {
   /** Wording for the server's refusals, by code. Any other code shows the server's own message. */
   refusals: { tooManyRequests: 'Too many requests. Wait a minute and try again.' },
   tabs: { index: 'Explore', tours: 'Tours', atlas: 'Atlas', journal: 'Journal', more: 'More' },
+  /** A no-break space keeps each number on one line with its unit. */
   units: {
-    metres: '{{value}} m',
-    kilometres: '{{value}} km',
-    feet: '{{value}} ft',
-    miles: '{{value}} mi',
-    seconds: '{{seconds}} s',
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} h',
-    hoursMinutes: '{{hours}} h {{minutes}} min',
-    megabytes: '{{value}} MB',
+    metres: '{{value}}\u00a0m',
+    kilometres: '{{value}}\u00a0km',
+    feet: '{{value}}\u00a0ft',
+    miles: '{{value}}\u00a0mi',
+    seconds: '{{seconds}}\u00a0s',
+    minutes: '{{minutes}}\u00a0min',
+    hours: '{{hours}}\u00a0h',
+    hoursMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
+    megabytes: '{{value}}\u00a0MB',
   },
 } as const;

@@ -1,5 +1,5 @@
 export const journal = {
-  search: 'Search wines, notes, wineries',
+  search: 'Search wines and notes',
   add: 'Add a wine',
   empty: {
     title: 'Your journal is empty',

@@ -43,6 +43,7 @@ export const tours = {
     empty: 'Add 2 to 12 cellar doors from the map, or search for them by name.',
     toMap: 'Pick on the map',
     addStop: 'Add a stop',
+    unlisted: 'No longer listed',
     needsMore: 'Add one more stop to get a route.',
     distance: 'Distance',
     travel: 'On the road',

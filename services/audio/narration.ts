@@ -1,12 +1,8 @@
-import {
-  createAudioPlayer,
-  type AudioMetadata,
-  type AudioPlayer,
-  type AudioStatus,
-} from 'expo-audio';
+import type { AudioMetadata, AudioPlayer, AudioStatus } from 'expo-audio';
 import { Platform } from 'react-native';
 
 import { claimAudioForNarration, giveUpAudioFocus, onPodcastStart } from '@/services/audio/mode';
+import { createLastingPlayer } from '@/services/audio/player';
 import { createSignal } from '@/services/signal';
 
 /** iOS closes its audio session just after a pause, even under a clip that has begun to load. */
@@ -19,7 +15,7 @@ export type NarrationNews =
   /** Stopped by a call, lost headphones or the lock screen: the modules do not say which. */
   | { type: 'interrupted'; positionS: number };
 
-export type Narration = {
+type Narration = {
   uri: Promise<string>;
   metadata: AudioMetadata;
   fromS: number;
@@ -32,7 +28,6 @@ type Playing = Narration & { phase: 'loading' | 'starting' | 'sounding' | 'inter
 /** Play was pressed on the lock screen or in the car while no story was on. */
 export const playPressed = createSignal();
 
-// Not a hook's player, which would be released with its screen.
 let player: AudioPlayer | undefined;
 let current: Playing | undefined;
 let pausedAt = 0;
@@ -89,11 +84,7 @@ export function leaveLockScreen(): void {
 }
 
 function thePlayer(): AudioPlayer {
-  if (!player) {
-    player = createAudioPlayer(null);
-    player.addListener('playbackStatusUpdate', readStatus);
-  }
-  return player;
+  return (player ??= createLastingPlayer(readStatus));
 }
 
 async function begin(playing: Playing): Promise<void> {

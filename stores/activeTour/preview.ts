@@ -12,7 +12,7 @@ import { usePreferences } from '@/stores/preferences';
 
 export const PREVIEW_ID = 'preview';
 export const PACES = [1, 10, 30] as const;
-export type Pace = (typeof PACES)[number];
+type Pace = (typeof PACES)[number];
 
 const FRAME_MS = 250;
 /** Until the first story, so that one is heard within seconds on any route. */

@@ -1,7 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 
-import { InsideTabs } from '@/components/ui/clearance';
 import { TabBar } from '@/components/ui/TabBar';
+import { InsideTabs } from '@/hooks/useClearance';
 
 export default function TabsLayout() {
   return (

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { SavedWineryRow } from '@/components/atlas/SavedWineryRow';
@@ -26,6 +27,7 @@ export default function SavedForLater() {
                 icon="bookmark"
                 title={t('atlas.saved.emptyTitle')}
                 message={t('atlas.saved.empty')}
+                action={{ label: t('atlas.saved.browse'), onPress: () => router.dismissTo('/') }}
               />
             }
           />

@@ -3,12 +3,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { UsernameField } from '@/components/account/UsernameField';
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/Field';
 import { Screen } from '@/components/ui/Screen';
-import { useLeaveOnceSaved } from '@/components/ui/useLeaveOnceSaved';
 import { displayName, username } from '@/core/api/accounts';
 import { isRefusal } from '@/core/refusal';
+import { useLeaveOnceSaved } from '@/hooks/useLeaveOnceSaved';
 import { useUser } from '@/hooks/useUser';
 import { describeFailure } from '@/i18n/formats';
 import { updateUser } from '@/stores/session';
@@ -44,14 +45,7 @@ export default function ProfileScreen() {
         hint={t('settings.profile.displayNameHint')}
         autoComplete="name"
       />
-      <FormField
-        control={control}
-        name="username"
-        label={t('account.welcome.username')}
-        hint={t('account.welcome.usernameHint')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <UsernameField control={control} name="username" />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CatalogueLoaded } from '@/components/catalogue/CatalogueLoaded';
 import { WineryPicker } from '@/components/catalogue/WineryPicker';
 import { MatchingDepartures } from '@/components/marketplace/MatchingDepartures';
 import { DownloadAheadButton } from '@/components/player/DownloadAheadButton';
@@ -41,20 +42,22 @@ export default function TourBuilder() {
       footer={hasStops && <StartButtons builder={builder} />}
     >
       {hasStops ? (
-        <Itinerary
-          builder={builder}
-          above={<Overview builder={builder} />}
-          below={
-            <>
-              {stopIds.length < MAX_STOPS && <Button kind="secondary" icon="add" {...pick} />}
-              {plan && <DownloadAheadButton plan={plan} />}
-              {plan?.roads === 'simplified' && (
-                <Banner tone="neutral" message={t('tours.notices.simplified')} />
-              )}
-              <MatchingDepartures stopIds={stopIds} />
-            </>
-          }
-        />
+        <CatalogueLoaded inset>
+          <Itinerary
+            builder={builder}
+            above={<Overview builder={builder} />}
+            below={
+              <>
+                {stopIds.length < MAX_STOPS && <Button kind="secondary" icon="add" {...pick} />}
+                {plan && <DownloadAheadButton plan={plan} />}
+                {plan?.roads === 'simplified' && (
+                  <Banner tone="neutral" message={t('tours.notices.simplified')} />
+                )}
+                <MatchingDepartures stopIds={stopIds} />
+              </>
+            }
+          />
+        </CatalogueLoaded>
       ) : (
         <EmptyState
           icon="route"

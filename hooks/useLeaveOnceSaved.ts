@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
-import { goBack } from '@/components/ui/Header';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { goBack } from '@/services/navigation';
 
 type FormState = { isDirty: boolean; isSubmitSuccessful: boolean };
 
