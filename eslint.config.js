@@ -26,6 +26,11 @@ export default defineConfig(
     },
   },
   { files: ['__tests__/**', 'e2e/**', 'i18n/**'], rules: { 'max-lines': 'off' } },
+  // These run in Node, where nothing inlines the environment.
+  {
+    files: ['__tests__/**', 'bench/**', 'e2e/**', 'scripts/**', 'server/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
   // Playwright fixtures call a parameter named `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   {

@@ -20,10 +20,7 @@ test('an editor adds an extract, sees a bad one refused, and removes them', asyn
 
   await upload('shopping-list.osm', 'eggs, milk');
   await expect(row('shopping-list.osm')).toContainText('holds no OpenStreetMap roads', BUILD);
-  await upload(
-    'iceland.osm',
-    ONE_ROAD,
-  );
+  await upload('iceland.osm', ONE_ROAD);
   await expect(row('iceland.osm')).toContainText('In service', BUILD);
 
   await page.getByRole('button', { name: 'Remove shopping-list.osm' }).click();

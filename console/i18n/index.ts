@@ -21,13 +21,11 @@ declare module 'i18next' {
 
 const i18n = createInstance();
 
-void i18n
-  .use(initReactI18next)
-  .init({
-    lng: 'en',
-    resources: { en: { translation: en } },
-    initAsync: false,
-    interpolation: { escapeValue: false },
-  });
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
 
 export const { t } = i18n;

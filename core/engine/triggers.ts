@@ -5,7 +5,7 @@ import type { Clip, Course, Step, TourState } from '@/core/engine/types';
 import { metresBetween, type Position } from '@/core/geo/distance';
 import { nearestOnSegment } from '@/core/geo/path';
 import { SECOND_MS } from '@/core/time/zones';
-import { DEFAULT_TRIGGER_RADIUS_M } from '@/core/tours/rules';
+import { triggerOf, triggerRadiusOf } from '@/core/tours/clipPlace';
 
 /** Seconds between an arrival story's last word and the gate. */
 const BEFORE_GATE_S = { least: 10, aim: 22, most: 55 };
@@ -13,14 +13,6 @@ const SILENCE_S = { opening: 15, long: 150 };
 
 export function clipOf(course: Course, clipId: string | undefined): Clip | undefined {
   return course.clips.find(({ id }) => id === clipId);
-}
-
-function placeOf(clip: Clip): Position {
-  return { lat: clip.triggerLat, lng: clip.triggerLng };
-}
-
-function radiusOf(course: Course, clip: Clip): number {
-  return clip.triggerRadiusM ?? DEFAULT_TRIGGER_RADIUS_M[course.mode];
 }
 
 function isWaiting(state: TourState, { id }: Clip): boolean {
@@ -40,7 +32,10 @@ function isAboutThisStop(state: TourState, { kind, wineryId }: Clip): boolean {
 /** Whether the clip's place is more than `metres` away, and outside its own radius. */
 export function isBehind({ course, state }: Step, clip: Clip, metres = BEHIND_M[course.mode]) {
   if (!state.track || clip.kind === 'regional' || isAboutThisStop(state, clip)) return false;
-  return metresBetween(state.track.fix, placeOf(clip)) > Math.max(metres, radiusOf(course, clip));
+  return (
+    metresBetween(state.track.fix, triggerOf(clip)) >
+    Math.max(metres, triggerRadiusOf(clip, course.mode))
+  );
 }
 
 /** Queues the clips whose circles the line between two fixes touches, in the order met. */
@@ -48,8 +43,8 @@ export function triggerByRadius(step: Step, from: Position, to: Position): void 
   const { course, state } = step;
   const met: { clip: Clip; awayM: number }[] = [];
   for (const clip of course.clips) {
-    const radiusM = radiusOf(course, clip);
-    const place = placeOf(clip);
+    const radiusM = triggerRadiusOf(clip, course.mode);
+    const place = triggerOf(clip);
     if (nearestOnSegment(place, from, to).distanceM <= radiusM && isWaiting(state, clip)) {
       met.push({ clip, awayM: metresBetween(from, place) - radiusM });
     }
@@ -84,7 +79,7 @@ export function fillSilence(step: Step): void {
 
   const listed = currentLeg(state)?.clipIds ?? [];
   const rank = (clip: Clip) =>
-    listed.includes(clip.id) ? 0 : metresBetween(track.fix, placeOf(clip));
+    listed.includes(clip.id) ? 0 : metresBetween(track.fix, triggerOf(clip));
   const [clip] = course.clips
     .filter((other) => other.kind === 'regional' && isWaiting(state, other))
     .sort((a, b) => rank(a) - rank(b));
@@ -92,10 +87,10 @@ export function fillSilence(step: Step): void {
 
   const [cameFrom = track.fix] = track.recent;
   const isComingUp = (other: Clip) => {
-    const awayM = metresBetween(track.fix, placeOf(other));
+    const awayM = metresBetween(track.fix, triggerOf(other));
     return (
-      awayM - radiusOf(course, other) < speedMps * clip.durationS &&
-      awayM < metresBetween(cameFrom, placeOf(other)) &&
+      awayM - triggerRadiusOf(other, course.mode) < speedMps * clip.durationS &&
+      awayM < metresBetween(cameFrom, triggerOf(other)) &&
       isWaiting(state, other)
     );
   };

@@ -13,16 +13,14 @@ type Processors = {
   test?: { processor: Processor; stop(): Promise<void> };
 };
 
-const processorsOf = perServer(
-  ({ settings }): Processors => ({
-    byCountry: new Map(
-      [...readProcessorAccounts(settings.env)].map(([country, account]) => [
-        country,
-        httpProcessor(account),
-      ]),
-    ),
-  }),
-);
+const processorsOf = perServer(({ settings }): Processors => ({
+  byCountry: new Map(
+    [...readProcessorAccounts(settings.env)].map(([country, account]) => [
+      country,
+      httpProcessor(account),
+    ]),
+  ),
+}));
 
 export function processorFor(ctx: Context, country: string): Processor | undefined {
   const { byCountry, test } = processorsOf(ctx);

@@ -37,13 +37,11 @@ export function bearerToken({ headers }: FastifyRequest): string {
 
 export async function openSession(ctx: Context, userId: string): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await ctx.db
-    .insert(sessions)
-    .values({
-      tokenHash: hashToken(token),
-      userId,
-      expiresAt: isoAfter(ctx.now(), SESSION_LIFE_MS),
-    });
+  await ctx.db.insert(sessions).values({
+    tokenHash: hashToken(token),
+    userId,
+    expiresAt: isoAfter(ctx.now(), SESSION_LIFE_MS),
+  });
   return token;
 }
 

@@ -75,7 +75,11 @@ export function confirm(ctx: Context, operatorId: string, id: string): Promise<v
   return changeBooking(ctx, operatorsBooking(operatorId, id), async (locked, booking) => {
     if (booking.status === 'confirmed') return;
     if (booking.status !== 'paid' || isUnanswered(booking, ctx.now())) {
-      throw new Refusal(409, 'notWaiting', 'This booking was cancelled, or its deadline has passed');
+      throw new Refusal(
+        409,
+        'notWaiting',
+        'This booking was cancelled, or its deadline has passed',
+      );
     }
     const confirmed = await update(locked, booking, { status: 'confirmed' });
     await announce(locked, confirmed, { guest: toGuest.confirmed(confirmed) });

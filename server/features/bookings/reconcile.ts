@@ -4,7 +4,12 @@ import { isHeld, type CancelReason } from '@/core/bookings/rules';
 import { DAY_MS, isoAfter, MINUTE_MS } from '@/core/time/zones';
 import type { Context, Job } from '@/server/context';
 import { bookings, refunds, type BookingRow, type RefundRow } from '@/server/db/schema/bookings';
-import { cancel, changeBooking, lockDeparturesOf, update } from '@/server/features/bookings/changes';
+import {
+  cancel,
+  changeBooking,
+  lockDeparturesOf,
+  update,
+} from '@/server/features/bookings/changes';
 import { applyEvent } from '@/server/features/bookings/paymentEvents';
 import { latestRefund } from '@/server/features/bookings/queries';
 import { failRefund, isUnfinished } from '@/server/features/bookings/refunds';

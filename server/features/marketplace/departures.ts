@@ -67,7 +67,9 @@ async function resize(tx: Db, ids: string[], seats: Seats, now: string): Promise
     .from(departures)
     .where(which)
     .orderBy(departures.startsAt);
-  const tight = resized.find(({ capacity, blockedSeats, taken }) => capacity < blockedSeats + taken);
+  const tight = resized.find(
+    ({ capacity, blockedSeats, taken }) => capacity < blockedSeats + taken,
+  );
   if (!tight) return;
   const { date, taken, blockedSeats } = tight;
   const message = `On ${date} the capacity must cover ${taken} seats taken and ${blockedSeats} blocked`;
@@ -106,7 +108,9 @@ export async function planDepartures(
   const known = new Set(coming.map(({ startsAt }) => startsAt));
   const added = planned.filter(({ startsAt }) => !known.has(startsAt));
   if (added.length > 0) {
-    await tx.insert(departures).values(added.map((start) => ({ ...start, guidedTourId, capacity })));
+    await tx
+      .insert(departures)
+      .values(added.map((start) => ({ ...start, guidedTourId, capacity })));
   }
   await tx
     .update(guidedTours)

@@ -49,14 +49,20 @@ export async function storeListing(
       .returning();
     const tour = found(saved, 'Guided tour');
     // A stop that was archived after it was chosen must not block other edits.
-    const unknown = form.stopIds.find((stop) => !earlier?.stopIds.includes(stop) && !isVisitable(stop));
+    const unknown = form.stopIds.find(
+      (stop) => !earlier?.stopIds.includes(stop) && !isVisitable(stop),
+    );
     if (unknown) {
       throw new Refusal(400, 'unknownWinery', `${unknown} is not a listed winery in ${country}`);
     }
     if ((await tx.$count(guidedTours, isOwn)) > MAX_LISTINGS) {
       throw new Refusal(409, 'tooManyListings', `An operator has at most ${MAX_LISTINGS} listings`);
     }
-    await planDepartures(tx, tour, { timeZone, now: ctx.now(), earlierCapacity: earlier?.capacity });
+    await planDepartures(tx, tour, {
+      timeZone,
+      now: ctx.now(),
+      earlierCapacity: earlier?.capacity,
+    });
     return toListing(ctx, tour);
   });
 }

@@ -80,11 +80,16 @@ export function openTill({ stateDir, now, onEvent }: TillOptions) {
     },
     open(request: CheckoutRequest): Sale {
       const known = byReference.get(request.reference);
-      if (!known) return save({ ...request, id: `pay_${randomUUID()}`, status: 'open', events: [] });
+      if (!known)
+        return save({ ...request, id: `pay_${randomUUID()}`, status: 'open', events: [] });
       if (known.amountMinor !== request.amountMinor || known.currency !== request.currency) {
         throw new Refusal(422, 'referenceReused', 'This reference was used for another amount');
       }
-      return save({ ...read(known.id), returnUrl: request.returnUrl, eventsUrl: request.eventsUrl });
+      return save({
+        ...read(known.id),
+        returnUrl: request.returnUrl,
+        eventsUrl: request.eventsUrl,
+      });
     },
     charge(id: string, card: TestCard): Sale {
       const sale = read(id);
