@@ -1,7 +1,8 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
 import type { Atlas } from '@/core/api/atlas';
 import type { Context } from '@/server/context';
+import { preparedQuery } from '@/server/db/prepared';
 import { savedWineries } from '@/server/db/schema/checkIns';
 import { awardBadges } from '@/server/features/badges/awards';
 import { readCatalogue } from '@/server/features/catalogue/snapshot';
@@ -13,6 +14,14 @@ import {
   type Visit,
 } from '@/server/features/checkIns/visits';
 
+const savedBy = preparedQuery('saved_wineries_of', (db) =>
+  db
+    .select({ wineryId: savedWineries.wineryId })
+    .from(savedWineries)
+    .where(eq(savedWineries.userId, sql.placeholder('userId')))
+    .orderBy(desc(savedWineries.savedAt)),
+);
+
 export async function readVisits(ctx: Context, userId: string): Promise<Visit[]> {
   return withPlaces(await readCatalogue(ctx), await readCheckIns(ctx.db, userId));
 }
@@ -21,11 +30,7 @@ export async function readAtlas(ctx: Context, userId: string): Promise<Atlas> {
   const catalogue = await readCatalogue(ctx);
   const [visits, saved] = await Promise.all([
     readVisits(ctx, userId),
-    ctx.db
-      .select({ wineryId: savedWineries.wineryId })
-      .from(savedWineries)
-      .where(eq(savedWineries.userId, userId))
-      .orderBy(desc(savedWineries.savedAt)),
+    savedBy(ctx.db).execute({ userId }),
   ]);
   // Awarding here is how a new badge reaches past visits without a sweep over every user.
   const { all: badges } = await awardBadges(ctx.db, catalogue, userId, visits);

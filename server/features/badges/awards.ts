@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { and, eq, getTableColumns, isNotNull, not, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, not, or, sql } from 'drizzle-orm';
 
 import type { EarnedBadge } from '@/core/api/badges';
 import { listedByRegion, measureBadges } from '@/core/badges/progress';
 import type { Db } from '@/server/db/database';
+import { preparedQuery } from '@/server/db/prepared';
 import { badges, userBadges } from '@/server/db/schema/badges';
 import { isListed, perCatalogue, type Catalogue } from '@/server/features/catalogue/snapshot';
 import type { Visit } from '@/server/features/checkIns/visits';
@@ -18,6 +19,18 @@ const withAward = {
   awardId: userBadges.id,
   earnedAt: userBadges.earnedAt,
 };
+
+const badgesOf = preparedQuery('badges_of', (db) =>
+  db
+    .select(withAward)
+    .from(badges)
+    .leftJoin(
+      userBadges,
+      and(eq(userBadges.badgeId, badges.id), eq(userBadges.userId, sql.placeholder('userId'))),
+    )
+    .where(or(not(badges.retired), isNotNull(userBadges.earnedAt)))
+    .orderBy(...BADGE_ORDER),
+);
 
 const listedWineries = perCatalogue((catalogue) =>
   listedByRegion([...catalogue.wineries.values()].filter((winery) => isListed(catalogue, winery))),
@@ -34,12 +47,7 @@ export async function awardBadges(
   visits: Visit[],
   checkInId: string | null = null,
 ) {
-  const rows = await db
-    .select(withAward)
-    .from(badges)
-    .leftJoin(userBadges, and(eq(userBadges.badgeId, badges.id), eq(userBadges.userId, userId)))
-    .where(or(not(badges.retired), isNotNull(userBadges.earnedAt)))
-    .orderBy(...BADGE_ORDER);
+  const rows = await badgesOf(db).execute({ userId });
   const measure = measureBadges(visits, listedWineries(catalogue));
 
   const all = rows.map((badge) => ({

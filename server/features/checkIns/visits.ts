@@ -1,9 +1,10 @@
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 
 import type { Place } from '@/core/api/atlas';
 import { placeAt } from '@/core/atlas/changes';
 import { found } from '@/core/refusal';
 import type { Db } from '@/server/db/database';
+import { preparedQuery } from '@/server/db/prepared';
 import { checkIns, type CheckInRow } from '@/server/db/schema/checkIns';
 import type { Catalogue } from '@/server/features/catalogue/snapshot';
 
@@ -31,7 +32,15 @@ export function withPlaces(catalogue: Catalogue, rows: CheckInRow[]): Visit[] {
   });
 }
 
+const checkInsOf = preparedQuery('check_ins_of', (db) =>
+  db
+    .select()
+    .from(checkIns)
+    .where(eq(checkIns.userId, sql.placeholder('userId')))
+    .orderBy(desc(checkIns.at)),
+);
+
 /** Newest first. */
 export function readCheckIns(db: Db, userId: string): Promise<CheckInRow[]> {
-  return db.select().from(checkIns).where(eq(checkIns.userId, userId)).orderBy(desc(checkIns.at));
+  return checkInsOf(db).execute({ userId });
 }

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 
 import type { Db } from '@/server/db/database';
@@ -9,7 +9,7 @@ import { friendships } from '@/server/db/schema/friends';
  * The ids of a user and their accepted friends: those whose posts the user sees, and who see the
  * user's. Blocking and closing an account both delete the friendship, so nothing else is asked.
  */
-export function circleOf(db: Db, userId: string) {
+export function circleOf(db: Db, userId: string | Placeholder) {
   const accepted = eq(friendships.status, 'accepted');
   return unionAll(
     db

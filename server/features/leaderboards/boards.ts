@@ -4,6 +4,7 @@ import type { User } from '@/core/api/accounts';
 import type { Leaderboard, LeaderboardPeriod } from '@/core/api/leaderboards';
 import { localDate, monthAround } from '@/core/time/zones';
 import type { Context } from '@/server/context';
+import { preparedQuery } from '@/server/db/prepared';
 import { users } from '@/server/db/schema/accounts';
 import { standings } from '@/server/db/schema/leaderboards';
 import { ALL_TIME, followWineryMoves } from '@/server/features/leaderboards/standings';
@@ -11,6 +12,26 @@ import { ALL_TIME, followWineryMoves } from '@/server/features/leaderboards/stan
 const ROWS_SHOWN = 50;
 
 type Board = { regionId: string; period: string };
+
+const topOfBoard = preparedQuery('top_of_board', (db) =>
+  db
+    .select({
+      userId: users.id,
+      username: users.username,
+      displayName: users.displayName,
+      wineries: standings.score,
+    })
+    .from(standings)
+    .innerJoin(users, eq(users.id, standings.userId))
+    .where(
+      and(
+        eq(standings.regionId, sql.placeholder('regionId')),
+        eq(standings.period, sql.placeholder('period')),
+      ),
+    )
+    .orderBy(desc(standings.score), desc(standings.userId))
+    .limit(ROWS_SHOWN),
+);
 
 export async function readLeaderboard(
   ctx: Context,
@@ -23,7 +44,7 @@ export async function readLeaderboard(
   const isMonthly = span === 'month';
   const board = { regionId, period: isMonthly ? localDate(now, 'UTC').slice(0, 7) : ALL_TIME };
   const [top, { score, ahead, travellers }] = await Promise.all([
-    readTop(ctx, board),
+    topOfBoard(ctx.db).execute(board),
     readPlace(ctx, board, user.id),
   ]);
   return {
@@ -35,21 +56,6 @@ export async function readLeaderboard(
     travellers,
     resetsAt: isMonthly ? monthAround(now, 'UTC').end.toISOString() : null,
   };
-}
-
-function readTop({ db }: Context, { regionId, period }: Board) {
-  return db
-    .select({
-      userId: users.id,
-      username: users.username,
-      displayName: users.displayName,
-      wineries: standings.score,
-    })
-    .from(standings)
-    .innerJoin(users, eq(users.id, standings.userId))
-    .where(and(eq(standings.regionId, regionId), eq(standings.period, period)))
-    .orderBy(desc(standings.score), desc(standings.userId))
-    .limit(ROWS_SHOWN);
 }
 
 async function readPlace({ db }: Context, { regionId, period }: Board, userId: string) {

@@ -1,0 +1,17 @@
+import type { Db } from '@/server/db/database';
+
+/**
+ * For the queries behind the busiest screens: the SQL is built once for each handle, and parsed
+ * once for each connection. Values go in as `sql.placeholder`s, and `name` must be unique.
+ */
+export function preparedQuery<Statement>(
+  name: string,
+  build: (db: Db) => { prepare(name: string): Statement },
+): (db: Db) => Statement {
+  const statements = new WeakMap<Db, Statement>();
+  return (db) => {
+    const statement = statements.get(db) ?? build(db).prepare(name);
+    statements.set(db, statement);
+    return statement;
+  };
+}
