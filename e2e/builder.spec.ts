@@ -21,7 +21,7 @@ test('builds, reorders, optimises and keeps a draft', async ({ newTraveller }) =
   const { page, call } = await newTraveller();
   await page.goto('/app/tour/builder');
   await addStops(page, ['Cloudy Bay', 'Framingham', 'Allan Scott']);
-  await expect(page.getByText(/\d km · \d+ min · \d+ stor/).first()).toBeVisible();
+  await expect(page.getByText(/\d\skm · \d+\smin · \d+ stor/).first()).toBeVisible();
 
   await page.getByRole('button', { name: 'Optimise order' }).click();
   await expectOrder(page, ['Cloudy Bay', 'Allan Scott', 'Framingham']);
