@@ -69,7 +69,7 @@ test('the list shows the catalogue’s own count, filters it, and works offline'
   await button(page, 'Show the list').click();
   await expect(page.getByText(`${total} wineries in ${items.length} regions`)).toBeVisible();
   await page.getByRole('checkbox', { name: 'Nearest first' }).click();
-  await expect(button(page, /\d km/).first()).toContainText('Marlborough');
+  await expect(button(page, /\d\skm/).first()).toContainText('Marlborough');
 
   await page.route(
     (url) => !url.pathname.startsWith('/app/'),

@@ -82,6 +82,11 @@ export function formatBytes(bytes: number): string {
   return t('common.units.megabytes', { value: formatNumber(Math.ceil(bytes / 1e5) / 10) });
 }
 
+/** Short facts on one line, leaving out those that are missing. */
+export function dotted(facts: readonly (string | number | false | null | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
 export const countryCodes = Object.keys(countries);
 
 export function countryName(code: string): string {

@@ -6,7 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { HEAT_PERIODS, type AdvancedHeatmap } from '@/hooks/useAdvancedHeatmap';
-import { describeFailure } from '@/i18n/formats';
+import { describeFailure, dotted } from '@/i18n/formats';
 
 /** A member's time filters, or for a free user what they would give. */
 export function HeatmapControls({ isMember, period, setPeriod, data, error }: AdvancedHeatmap) {
@@ -28,9 +28,7 @@ export function HeatmapControls({ isMember, period, setPeriod, data, error }: Ad
   const densities = data?.regions.map(({ name, checkIns: count }) =>
     t('atlas.heatmap.region', { name, count }),
   );
-  const summary = densities
-    ? densities.join(' · ') || t('atlas.heatmap.none')
-    : t('common.loading');
+  const summary = densities ? dotted(densities) || t('atlas.heatmap.none') : t('common.loading');
   return (
     <>
       <FooterChips>

@@ -8,7 +8,7 @@ import { colors, radius, space } from '@/constants/theme';
 import type { Booking } from '@/core/api/bookings';
 import { isSold, referenceOf } from '@/core/bookings/rules';
 import { formatMoney } from '@/core/marketplace/money';
-import { formatDuration, formatMoment } from '@/i18n/formats';
+import { dotted, formatDuration, formatMoment } from '@/i18n/formats';
 
 const NOTCH = 20;
 
@@ -41,7 +41,7 @@ export function Ticket({ booking, now }: { booking: Booking; now: string }) {
         </Inline>
         {isSold(booking) && (
           <>
-            <Fact label={t('marketplace.included')} value={included.join(' · ')} />
+            <Fact label={t('marketplace.included')} value={dotted(included)} />
             <Fact label={t('bookings.ticket.operator')} value={booking.operatorPhone} />
           </>
         )}

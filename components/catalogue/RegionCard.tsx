@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { fitProjection, tracePath } from '@/components/map/sketchProjection';
 import { Card } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { fitProjection, tracePath } from '@/components/map/sketchProjection';
 import { colors, radius, size, space } from '@/constants/theme';
 import type { Region, Winery } from '@/core/api/catalogue';
 import { isTourable } from '@/core/catalogue/featured';
 import { atLeast, boxOfOutline, polygonsOf } from '@/core/maps/box';
+import { dotted } from '@/i18n/formats';
 
 const FRAME = { width: size.thumbnail, height: size.thumbnail };
 const MARGIN = { top: space.sm, bottom: space.sm, left: space.sm, right: space.sm };
@@ -33,7 +34,7 @@ export function RegionCard({ region, wineries }: RegionCardProps) {
         <Silhouette region={region} wineries={wineries} />
         <Column grow gap="xs">
           <Text variant="name">{name}</Text>
-          <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+          <Text variant="caption">{dotted(facts)}</Text>
           {(isTourable(region) || exclusive) && (
             <Inline wrap gap="xs">
               {isTourable(region) && (

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius, size, space } from '@/constants/theme';
 import type { LockedStory } from '@/core/api/catalogue';
 import type { NarrationClip } from '@/core/api/tours';
-import { formatDuration } from '@/i18n/formats';
+import { dotted, formatDuration } from '@/i18n/formats';
 import { listenTo, stopListening, useListening } from '@/stores/listening';
 
 const LOOKS = {
@@ -51,7 +51,7 @@ export function StoryRow({ story }: { story: NarrationClip | LockedStory }) {
       <Column grow gap="xxs">
         <Text variant="name">{title}</Text>
         <Text variant="caption">
-          {[t(`explore.story.topics.${topic}`), formatDuration(durationS), voice].join(' · ')}
+          {dotted([t(`explore.story.topics.${topic}`), formatDuration(durationS), voice])}
         </Text>
       </Column>
     </Touchable>

@@ -8,6 +8,7 @@ import { Tag } from '@/components/ui/Chip';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { Region, Winery } from '@/core/api/catalogue';
+import { dotted } from '@/i18n/formats';
 
 type WineryCardProps = {
   winery: Winery;
@@ -34,7 +35,7 @@ export function WineryCard({ winery, region, now, distance, isVisited }: WineryC
           )}
         </Inline>
         <Text variant="caption" numberOfLines={2}>
-          {[region?.name, summary].filter(Boolean).join(' · ')}
+          {dotted([region?.name, summary])}
         </Text>
       </Column>
       {(narrated || isVisited || schedule) && (

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
 import type { TastingRequest } from '@/core/api/concierge';
 import { isOpenRequest, type RequestStatus } from '@/core/concierge/rules';
-import { formatClock, formatDay } from '@/i18n/formats';
+import { dotted, formatClock, formatDay } from '@/i18n/formats';
 
 const TONES: Record<RequestStatus, Tone> = {
   submitted: 'neutral',
@@ -27,7 +27,7 @@ export function RequestSummary({ request }: { request: TastingRequest }) {
       <Column gap="xxs">
         <Text variant="subheading">{winery.name}</Text>
         <Text variant="secondary">
-          {[formatDay(date, 'day'), time, t('concierge.party', { count: partySize })].join(' · ')}
+          {dotted([formatDay(date, 'day'), time, t('concierge.party', { count: partySize })])}
         </Text>
       </Column>
       <Inline wrap>

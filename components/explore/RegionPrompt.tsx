@@ -11,7 +11,7 @@ import { getWinery, type Region } from '@/core/api/catalogue';
 import { isTourable } from '@/core/catalogue/featured';
 import { useRead } from '@/hooks/useApi';
 import { useSuggestedTour } from '@/hooks/useSuggestedTour';
-import { countryName } from '@/i18n/formats';
+import { countryName, dotted } from '@/i18n/formats';
 
 /** The first step for someone with no tour: hear a story now, or take a ready-made day. */
 export function RegionPrompt({ region, onClose }: { region: Region; onClose: () => void }) {
@@ -45,7 +45,7 @@ export function RegionPrompt({ region, onClose }: { region: Region; onClose: () 
           closeLabel={t('explore.suggestion.dismiss')}
           onClose={onClose}
         />
-        <Text variant="caption">{notes.filter(Boolean).join(' · ')}</Text>
+        <Text variant="caption">{dotted(notes)}</Text>
       </Column>
       {story && <StoryRow story={story} />}
       <Inline>

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { size } from '@/constants/theme';
 import { MAX_RATING } from '@/core/journal/rules';
 import type { LocalEntry } from '@/core/journal/unsent';
-import { formatMoment } from '@/i18n/formats';
+import { dotted, formatMoment } from '@/i18n/formats';
 
 export function EntryCard({ entry }: { entry: LocalEntry }) {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function EntryCard({ entry }: { entry: LocalEntry }) {
   return (
     <Card onPress={() => router.push(`/journal/${entry.id}`)}>
       <EntrySummary entry={entry}>
-        <Text variant="caption">{dotted(formatMoment(entry.createdAt, 'date'), state)}</Text>
+        <Text variant="caption">{dotted([formatMoment(entry.createdAt, 'date'), state])}</Text>
       </EntrySummary>
     </Card>
   );
@@ -28,7 +28,7 @@ export function EntryCard({ entry }: { entry: LocalEntry }) {
 export function EntrySummary({ entry, children }: { entry: LocalEntry; children?: ReactNode }) {
   const { t } = useTranslation();
   const { wineName, vintage, varietal, winery, rating } = entry;
-  const origin = dotted(vintage, varietal, winery?.name);
+  const origin = dotted([vintage, varietal, winery?.name]);
   return (
     <Inline gap="md" align="flex-start">
       <EntryPhoto entry={entry} side={size.thumbnail} />
@@ -53,8 +53,4 @@ export function EntrySummary({ entry, children }: { entry: LocalEntry; children?
       </Column>
     </Inline>
   );
-}
-
-function dotted(...parts: (string | number | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }

@@ -10,7 +10,7 @@ import type { GuidedTour } from '@/core/api/marketplace';
 import { bookableDepartures, type TourFilter } from '@/core/marketplace/filters';
 import { formatMoney } from '@/core/marketplace/money';
 import { useNow } from '@/hooks/useNow';
-import { formatDuration, formatNumber } from '@/i18n/formats';
+import { dotted, formatDuration, formatNumber } from '@/i18n/formats';
 
 type GuidedTourCardProps = {
   tour: GuidedTour;
@@ -36,7 +36,7 @@ export function GuidedTourCard({ tour, filter = {}, plain }: GuidedTourCardProps
         <Column grow gap="xxs">
           <Text variant="name">{tour.title}</Text>
           <Text variant="secondary">{tour.operator.name}</Text>
-          <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+          <Text variant="caption">{dotted(facts)}</Text>
         </Column>
         <Column gap="xxs" align="flex-end">
           <Text variant="subheading" color="brand">

@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { NarrationClip } from '@/core/api/tours';
 import { storyPositionS } from '@/core/engine/standing';
+import { dotted } from '@/i18n/formats';
 import { dispatch } from '@/stores/activeTour/runtime';
 import type { ActiveTour } from '@/stores/activeTour/store';
 
@@ -34,7 +35,7 @@ export function StoryCard({ tour: { plan, state } }: { tour: ActiveTour }) {
                 {t(status)}
               </Text>
               <Text variant="name">{clip.title}</Text>
-              <Text variant="caption">{[clip.narratorName, clip.narratorRole].join(' · ')}</Text>
+              <Text variant="caption">{dotted([clip.narratorName, clip.narratorRole])}</Text>
             </Column>
             <IconButton
               icon="transcript"

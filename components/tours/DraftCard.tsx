@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/theme';
 import { useCatalogue } from '@/hooks/useCatalogue';
+import { dotted } from '@/i18n/formats';
 import { useDraft } from '@/stores/draft';
 
 /** The tour being built, or an invitation to build one. */
@@ -20,11 +21,11 @@ export function DraftCard() {
     <Card fill="brand" style={styles.card}>
       {region && (
         <Text variant="capitals" color="onBrandSoft">
-          {[
+          {dotted([
             t('tours.home.current'),
             t(`tours.modes.${mode}`),
             t('tours.stops', { count: stops.length }),
-          ].join(' · ')}
+          ])}
         </Text>
       )}
       <Text variant="heading" color="onBrand">

@@ -12,7 +12,7 @@ import { colors, radius, space } from '@/constants/theme';
 import type { Tour } from '@/core/api/tours';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useDistanceFormat } from '@/hooks/useDistanceFormat';
-import { formatMoment } from '@/i18n/formats';
+import { dotted, formatMoment } from '@/i18n/formats';
 import { showFailure, showToast } from '@/services/toast';
 import { newDraft } from '@/stores/draft';
 import { discardDraft } from '@/stores/draftSync';
@@ -64,7 +64,7 @@ export function TourCard({ tour }: { tour: Tour }) {
         <IconDisc name={mode === 'bike' ? 'bike' : 'car'} size={48} />
         <Column grow gap="xs">
           <Text variant="name">{title}</Text>
-          <Text variant="caption">{facts.filter(Boolean).join(' · ')}</Text>
+          <Text variant="caption">{dotted(facts)}</Text>
           <Tag label={t(`tours.statuses.${status}`)} tone={STATUS_TONES[status]} />
         </Column>
       </Touchable>

@@ -35,7 +35,7 @@ export function Banner({ message, title, tone = 'brand', icon, action }: BannerP
         <Text variant="secondary" color="text">
           {message}
         </Text>
-        {action && <Button compact kind="secondary" {...action} />}
+        {action && <Button compact kind="secondary" {...action} style={styles.action} />}
       </Column>
     </View>
   );
@@ -56,6 +56,7 @@ export function OfflineBanner() {
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: space.sm, padding: space.md, borderRadius: radius.button },
+  action: { marginTop: space.xs },
   offline: {
     justifyContent: 'center',
     paddingHorizontal: space.gutter,
