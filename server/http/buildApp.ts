@@ -22,7 +22,7 @@ import { serveWebClients } from '@/server/http/webClients';
 
 const MAX_SOCKET_MESSAGE_BYTES = 1024;
 // In effect the catalogue's pages: for smaller answers it costs more time than it saves.
-const COMPRESS_FROM_BYTES = 128 * 1024;
+const COMPRESS_FROM_BYTES = 256 * 1024;
 // Long enough to upload a large road file.
 const REQUEST_TIMEOUT_MS = 10 * MINUTE_MS;
 
