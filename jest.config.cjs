@@ -16,4 +16,6 @@ module.exports = {
     pattern.replace('(?!(', '(?!(uuid|supercluster|kdbush|flatbush|flatqueue|'),
   ),
   testTimeout: 120_000,
+  // The app keeps timers, such as the query cache's, that would hold a run on one core open.
+  forceExit: true,
 };

@@ -4,11 +4,8 @@ import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 
 import { MINUTE_MS } from '@/core/time/zones';
 import { version } from '@/package.json';
@@ -38,7 +35,12 @@ export async function buildApp(ctx: Context, features: Feature[]): Promise<Fasti
     frameworkErrors: answerError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // The provider's own serializer encodes, which skips zod's compiled path and takes twice as long.
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (answer) =>
+        JSON.stringify(schema.parse(answer)),
+  );
   app.setErrorHandler(answerError);
   app.decorateRequest('user', undefined);
   app.addHook('preValidation', async ({ params, query, body }) => {
