@@ -24,9 +24,13 @@ test('an editor adds an extract, sees a bad one refused, and removes them', asyn
   await expect(row('iceland.osm')).toContainText('In service', BUILD);
 
   await page.getByRole('button', { name: 'Remove shopping-list.osm' }).click();
+  await expect(row('shopping-list.osm')).toHaveCount(0);
   await page.getByRole('button', { name: 'Remove iceland.osm' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
-  await expect(row('shopping-list.osm').or(row('iceland.osm'))).toHaveCount(0);
+  await page
+    .getByRole('dialog', { name: 'Remove iceland.osm' })
+    .getByRole('button', { name: 'Remove' })
+    .click();
+  await expect(row('iceland.osm')).toHaveCount(0);
 });
 
 test('an editor rehearses a region and follows a finding to the map', async ({ newStaff }) => {

@@ -63,7 +63,7 @@ export function RoadFiles({ files }: { files: RoadFile[] }) {
                 day.format(new Date(file.addedAt)),
                 <FileState key="state" file={file} />,
                 <Button
-                  key="remove"
+                  key={file.id}
                   size="xs"
                   variant="subtle"
                   color="danger"

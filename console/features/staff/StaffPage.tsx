@@ -52,7 +52,7 @@ export default function StaffPage() {
                   person.contact,
                   person.role && t(`shell.roles.${person.role}`),
                   <Button
-                    key="remove"
+                    key={person.id}
                     size="xs"
                     variant="light"
                     color="danger"
