@@ -28,7 +28,13 @@ type TestServerOptions = StartOptions & {
   connection?: Connection;
   media?: MediaStore;
 };
-type Person = { role?: StaffRole; member?: boolean; username?: string; timeZone?: string };
+type Person = {
+  role?: StaffRole;
+  member?: boolean;
+  displayName?: string;
+  username?: string;
+  timeZone?: string;
+};
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type TestUser = Awaited<ReturnType<TestServer['signIn']>>;
