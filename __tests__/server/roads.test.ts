@@ -174,8 +174,14 @@ test.each([
     ),
   );
   const secondsTo = async (eastKm: number) =>
-    (await currentNetwork(ctx)?.leg('drive', place([0, -0.8], corner), place([eastKm, 0], corner)))
-      ?.durationS ?? 0;
+    (
+      await currentNetwork(ctx)?.router.ask(
+        'leg',
+        'drive',
+        place([0, -0.8], corner),
+        place([eastKm, 0], corner),
+      )
+    )?.durationS ?? 0;
   expect((await secondsTo(-0.8)) < (await secondsTo(0.8)) ? 'left' : 'right').toBe(side);
   expect(await secondsTo(-0.8)).not.toBe(await secondsTo(0.8));
 });

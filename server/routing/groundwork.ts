@@ -1,25 +1,31 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import type { Position } from '@/core/geo/distance';
 import { TOUR_MODES, type TourMode } from '@/core/tours/rules';
 import type { LegCache } from '@/server/routing/legCache';
-import { pinKey, pinOf } from '@/server/routing/pins';
+import { pinKey, type RegionPin } from '@/server/routing/pins';
+import type { RegionLegs } from '@/server/routing/regionLegs';
 import type { RegionTables } from '@/server/routing/regionTables';
-import { openRouter } from '@/server/routing/router';
+import { openRouter, type Router } from '@/server/routing/router';
 
-/** Bounds the tables' memory. The largest regions go without, and are routed on request. */
+// These bound the tables' memory and the legs' disk space. Past them the largest regions go
+// without, and are routed on request.
 const MAX_TABLE_PAIRS = 1_000_000;
+const MAX_LEG_PAIRS = 200_000;
 const MAX_WAITING_TOURS = 8;
 const REST_AFTER_MS = 30_000;
 
 type Chore = AsyncGenerator<void, void>;
-type Stores = { legs: LegCache; tables: RegionTables };
+type Fill = (router: Router, regionId: string, mode: TourMode, pins: Position[]) => Chore;
+type Stores = { tables: RegionTables; regionLegs: RegionLegs; legs: LegCache };
 
 /**
  * Routes what is likely to be asked, a small step at a time, on one thread of lowest priority:
- * every region's table, then other orders of tours being built, then all legs of regions in use.
+ * every region's table, then other orders of tours being built, then every region's legs.
  */
 export function startGroundwork(
   graphDir: string,
-  { legs, tables }: Stores,
+  { tables, regionLegs, legs }: Stores,
   onError: (error: unknown) => void,
 ) {
   const router = openRouter(graphDir, 'background');
@@ -29,17 +35,17 @@ export function startGroundwork(
     tours: new Map<string, Chore>(),
     regions: new Map<string, Chore>(),
   };
-  const inUse = new Set<string>();
-  let pinsByRegion = new Map<string, Position[]>();
   let working: Promise<void> | undefined;
   let restTimer: NodeJS.Timeout | undefined;
   let isStopped = false;
 
   async function work() {
-    while (!isStopped) {
+    for (;;) {
+      // A step that finds its work done waits for nothing, and would keep requests waiting.
+      await nextTurn();
       const queue = Object.values(queues).find(({ size }) => size > 0);
       const [name, chore] = [...(queue ?? [])].at(-1) ?? [];
-      if (!queue || !name || !chore) break;
+      if (isStopped || !queue || !name || !chore) break;
       const step = await chore.next().catch((error: unknown) => void (isStopped || onError(error)));
       if (step?.done !== false && queue.get(name) === chore) queue.delete(name);
     }
@@ -56,10 +62,9 @@ export function startGroundwork(
     });
   }
 
-  async function* allLegs(mode: TourMode, pins: Position[], isWanted = () => true): Chore {
-    for (const from of pins) {
-      for (const to of pins) {
-        if (!isWanted()) return;
+  async function* otherOrders(mode: TourMode, stops: RegionPin[]): Chore {
+    for (const from of stops) {
+      for (const to of stops) {
         if (from === to || legs.has(mode, from, to)) continue;
         await legs.read(router, mode, from, to);
         yield;
@@ -67,37 +72,39 @@ export function startGroundwork(
     }
   }
 
+  /** Queues a chore for each region within the budget whose pins differ from the last time. */
+  function regionFollower(queue: Map<string, Chore>, maxPairs: number, fill: Fill) {
+    let followed = new Map<string, string>();
+    return (smallestFirst: [string, Position[]][]) => {
+      const before = followed;
+      let pairs = 0;
+      const within = smallestFirst.filter(([, { length }]) => (pairs += length ** 2) <= maxPairs);
+      followed = new Map(within.map(([regionId, pins]) => [regionId, String(pins.map(pinKey))]));
+      for (const [regionId, pins] of within.toReversed()) {
+        if (before.get(regionId) === followed.get(regionId)) continue;
+        for (const mode of TOUR_MODES)
+          putFirst(queue, `${mode} ${regionId}`, fill(router, regionId, mode, pins));
+      }
+    };
+  }
+
+  const followers = [
+    regionFollower(queues.tables, MAX_TABLE_PAIRS, tables.fill),
+    regionFollower(queues.regions, MAX_LEG_PAIRS, regionLegs.fill),
+  ];
+
   return {
     /** Takes the routable pins of every region, whenever they may have changed. */
     followPins(latest: Map<string, Position[]>) {
-      const before = pinsByRegion;
-      const bySize = [...latest].toSorted(([, a], [, b]) => a.length - b.length);
-      let pairs = 0;
-      pinsByRegion = new Map(
-        bySize.filter(([, { length }]) => (pairs += length ** 2) <= MAX_TABLE_PAIRS),
-      );
-      for (const [regionId, pins] of [...pinsByRegion].toReversed()) {
-        if (String(before.get(regionId)?.map(pinKey)) === String(pins.map(pinKey))) continue;
-        for (const mode of TOUR_MODES) {
-          const name = `${mode} ${regionId}`;
-          inUse.delete(name);
-          putFirst(queues.tables, name, tables.fill(router, regionId, mode, pins));
-        }
-      }
+      const smallestFirst = [...latest].toSorted(([, a], [, b]) => a.length - b.length);
+      for (const follow of followers) follow(smallestFirst);
     },
 
     /** Someone is building this tour, so a reorder is likely, and so are more tours nearby. */
-    anticipate(regionId: string, mode: TourMode, stops: Position[]) {
-      const name = `${mode} ${regionId}`;
-      const pins = inUse.has(name) ? undefined : pinsByRegion.get(regionId);
-      inUse.add(name);
-      putFirst(queues.tables, name);
-      putFirst(queues.regions, name, pins && allLegs(mode, pins, () => !legs.isNearlyFull()));
-      putFirst(
-        queues.tours,
-        `${mode} ${stops.map(pinKey).sort()}`,
-        allLegs(mode, stops.map(pinOf)),
-      );
+    anticipate(regionId: string, mode: TourMode, stops: RegionPin[]) {
+      putFirst(queues.tables, `${mode} ${regionId}`);
+      putFirst(queues.regions, `${mode} ${regionId}`);
+      putFirst(queues.tours, `${mode} ${stops.map(pinKey).sort()}`, otherOrders(mode, stops));
       for (const old of [...queues.tours.keys()].slice(0, -MAX_WAITING_TOURS))
         queues.tours.delete(old);
     },

@@ -2,19 +2,19 @@ import { LRUCache } from 'lru-cache';
 
 import type { Position } from '@/core/geo/distance';
 import type { TourMode } from '@/core/tours/rules';
-import { pinKey, pinOf } from '@/server/routing/pins';
+import { pinKey, pinOf, type RegionPin } from '@/server/routing/pins';
 import type { RoadLeg } from '@/server/routing/queries';
+import type { RegionLegs } from '@/server/routing/regionLegs';
 import type { Router } from '@/server/routing/router';
 
-const MAX_BYTES = 96 * 1024 * 1024;
+const MAX_BYTES = 48 * 1024 * 1024;
 const BYTES_PER_ENTRY = 200;
-/** Guesswork stops here, so that it never pushes out legs that someone asked for. */
-const NEARLY_FULL = 0.8;
 
 export type LegCache = ReturnType<typeof createLegCache>;
 
-/** Legs between pins, kept as JSON: half the size of objects, and nothing for the collector to walk. */
-export function createLegCache() {
+/** Any leg between pins: from those routed ahead, or else routed now and remembered for a while. */
+export function createLegCache(ahead: RegionLegs) {
+  // As JSON: half the size of objects, and nothing for the collector to walk.
   const legs = new LRUCache<string, string>({
     maxSize: MAX_BYTES,
     sizeCalculation: (json) => json.length + BYTES_PER_ENTRY,
@@ -23,9 +23,11 @@ export function createLegCache() {
     `${mode} ${pinKey(from)} ${pinKey(to)}`;
 
   return {
-    has: (mode: TourMode, from: Position, to: Position) => legs.has(keyOf(mode, from, to)),
-    isNearlyFull: () => legs.calculatedSize > MAX_BYTES * NEARLY_FULL,
-    async read(router: Router, mode: TourMode, from: Position, to: Position) {
+    has: (mode: TourMode, from: RegionPin, to: Position) =>
+      ahead.has(mode, from, to) || legs.has(keyOf(mode, from, to)),
+    async read(router: Router, mode: TourMode, from: RegionPin, to: Position) {
+      const saved = ahead.lookUp(mode, from, to);
+      if (saved !== undefined) return saved;
       const key = keyOf(mode, from, to);
       const known = legs.get(key);
       if (known) return JSON.parse(known) as RoadLeg | null;

@@ -6,10 +6,12 @@ import type { Position } from '@/core/geo/distance';
 import type { TourMode } from '@/core/tours/rules';
 import { startGroundwork } from '@/server/routing/groundwork';
 import { createLegCache } from '@/server/routing/legCache';
-import { pinKey, pinOf } from '@/server/routing/pins';
+import { pinKey, pinOf, type RegionPin } from '@/server/routing/pins';
 import type { Matrix, NearestRoad, Waypoint } from '@/server/routing/queries';
+import { createRegionLegs } from '@/server/routing/regionLegs';
 import { createRegionTables } from '@/server/routing/regionTables';
 import { openRouter } from '@/server/routing/router';
+import { openShelf } from '@/server/routing/shelf';
 
 const MAX_TILE_BYTES = 32 * 1024 * 1024;
 const MAX_REMEMBERED_PINS = 100_000;
@@ -20,9 +22,11 @@ export type RoadNetwork = ReturnType<typeof openNetwork>;
 /** One built graph with all that is remembered about it. New roads make a new network. */
 export function openNetwork(graphDir: string, onError: (error: unknown) => void) {
   const router = openRouter(graphDir, 'requests');
-  const legs = createLegCache();
-  const tables = createRegionTables(graphDir);
-  const groundwork = startGroundwork(graphDir, { legs, tables }, onError);
+  const shelf = openShelf(graphDir);
+  const tables = createRegionTables(shelf);
+  const regionLegs = createRegionLegs(shelf);
+  const legs = createLegCache(regionLegs);
+  const groundwork = startGroundwork(graphDir, { tables, regionLegs, legs }, onError);
   const roadsByPin = new LRUCache<string, { road: NearestRoad | null }>({
     maxSize: MAX_REMEMBERED_PINS,
     sizeCalculation: () => 1,
@@ -42,9 +46,9 @@ export function openNetwork(graphDir: string, onError: (error: unknown) => void)
     router,
 
     /** Null when there is no way. */
-    leg: (mode: TourMode, from: Position, to: Position) => legs.read(router, mode, from, to),
+    leg: (mode: TourMode, from: RegionPin, to: Position) => legs.read(router, mode, from, to),
 
-    async matrix(mode: TourMode, stops: (Position & { regionId: string })[]): Promise<Matrix> {
+    async matrix(mode: TourMode, stops: RegionPin[]): Promise<Matrix> {
       const pins = stops.map(pinOf);
       const known = tables.lookUp(stops[0]?.regionId ?? '', mode, pins);
       return known ?? router.ask('matrix', mode, pins, pins);
@@ -71,6 +75,7 @@ export function openNetwork(graphDir: string, onError: (error: unknown) => void)
     async close() {
       router.close();
       await groundwork.stop();
+      await shelf.close();
     },
   };
 }

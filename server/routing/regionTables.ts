@@ -1,20 +1,18 @@
-import { createHash } from 'node:crypto';
-import { readFile, rename, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-
 import type { Position } from '@/core/geo/distance';
 import { costBetween } from '@/core/tours/optimise';
 import type { TourMode } from '@/core/tours/rules';
 import { pinKey } from '@/server/routing/pins';
 import type { Matrix } from '@/server/routing/queries';
 import type { Router } from '@/server/routing/router';
+import type { Shelf } from '@/server/routing/shelf';
 
 type Table = Matrix & { keys: string[] };
 
 export type RegionTables = ReturnType<typeof createRegionTables>;
 
-/** Time and distance between all the wineries of a region, saved beside the graph for the next start. */
-export function createRegionTables(graphDir: string) {
+/** Time and distance between all the wineries of a region. */
+export function createRegionTables(shelf: Shelf) {
+  const saved = shelf.section<Table, [regionId: string, mode: TourMode]>('tables');
   const tables = new Map<string, Table>();
   const nameOf = (regionId: string, mode: TourMode) => `${mode} ${regionId}`;
 
@@ -32,8 +30,7 @@ export function createRegionTables(graphDir: string) {
     /** Pauses after each row. The table from before an edit serves until this one is whole. */
     async *fill(router: Router, regionId: string, mode: TourMode, allPins: Position[]) {
       const name = nameOf(regionId, mode);
-      const file = join(graphDir, `${createHash('sha256').update(name).digest('hex')}.json`);
-      const known = tables.get(name) ?? (await readTable(file));
+      const known = tables.get(name) ?? saved.get([regionId, mode]);
       if (known) tables.set(name, known);
       const keys = allPins.map(pinKey);
       if (keys.every((key) => known?.keys.includes(key))) return;
@@ -51,14 +48,7 @@ export function createRegionTables(graphDir: string) {
       // Last, with no row or column: they read as having no way to them.
       table.keys.push(...keys.filter((_, at) => !roads[at]));
       tables.set(name, table);
-      await writeFile(`${file}.${process.pid}`, JSON.stringify(table));
-      await rename(`${file}.${process.pid}`, file);
+      shelf.write(() => saved.putSync([regionId, mode], table));
     },
   };
-}
-
-function readTable(file: string): Promise<Table | undefined> {
-  return readFile(file, 'utf8')
-    .then((json) => JSON.parse(json) as Table)
-    .catch(() => undefined);
 }
