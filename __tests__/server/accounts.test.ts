@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import {
   endSession,
@@ -13,6 +13,7 @@ import { isoAfter, MINUTE_MS } from '@/core/time/zones';
 import { sessions, signInCodes } from '@/server/db/schema/accounts';
 import { sendEvent } from '@/server/features/realtime/sendEvent';
 
+import { eventually } from './support/eventually';
 import { serverForFile } from './support/sharedServer';
 
 const server = await serverForFile();
@@ -140,6 +141,6 @@ describe('live events', () => {
     const marker = { ...secret, feedItemId: 'marker' };
     await sendEvent(server.ctx.db, { userIds: [owner.id], roles: ['agent'] }, secret);
     await sendEvent(server.ctx.db, { userIds: [stranger.id] }, marker);
-    await vi.waitFor(() => expect(heard).toEqual([[secret], [secret], [marker]]), 10_000);
+    await eventually(() => expect(heard).toEqual([[secret], [secret], [marker]]));
   });
 });

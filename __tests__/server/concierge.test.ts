@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 import { cancelRequest, getRequest, requestTasting, sendMessage } from '@/core/api/concierge';
 import {
@@ -17,6 +17,7 @@ import { MAX_OPEN_REQUESTS } from '@/core/concierge/rules';
 import { addDays, isoAfter, MINUTE_MS } from '@/core/time/zones';
 import { conciergeRequests } from '@/server/db/schema/concierge';
 
+import { eventually } from './support/eventually';
 import { addRegion, addWinery } from './support/places';
 import { serverForFile } from './support/sharedServer';
 import type { TestUser } from './support/testServer';
@@ -123,8 +124,8 @@ describe('settling', () => {
     await agent.call(confirmRequest, confirmation);
     const own = await ask(other);
 
-    await vi.waitFor(() => expect(overheard).toMatchObject([{ requestId: own.id }]));
-    await vi.waitFor(() => expect(heard).toMatchObject([{ status: 'confirmed' }]));
+    await eventually(() => expect(overheard).toMatchObject([{ requestId: own.id }]));
+    await eventually(() => expect(heard).toMatchObject([{ status: 'confirmed' }]));
     await server.runJobs();
     expect(server.letters.filter(({ contact }) => contact === user.contact)).toMatchObject([
       { text: expect.stringContaining('Monday 1 February 2027 is confirmed for 10:30') },
@@ -170,6 +171,6 @@ describe('a thread', () => {
 
     const both = [{ senderRole: 'user' }, { senderRole: 'agent' }];
     expect((await user.call(getRequest, { params })).messages).toMatchObject(both);
-    await vi.waitFor(() => expect([heard, heardByAgent]).toMatchObject([both, both]));
+    await eventually(() => expect([heard, heardByAgent]).toMatchObject([both, both]));
   });
 });

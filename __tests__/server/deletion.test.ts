@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { sql } from 'drizzle-orm';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { getMe, requestCode, updateMe, verifyCode } from '@/core/api/accounts';
 import { saveWineryForLater } from '@/core/api/atlas';
@@ -23,6 +23,7 @@ import { addDays, DAY_MS, isoAfter, localDate } from '@/core/time/zones';
 import { readCatalogue } from '@/server/features/catalogue/snapshot';
 import { STARTER_CONTENT_DIR } from '@/server/paths';
 
+import { eventually } from './support/eventually';
 import { fetchPhoto, makeFriends, upload, writeWine } from './support/journal';
 import { serverForFile } from './support/sharedServer';
 
@@ -100,7 +101,7 @@ async function book(wineryId: string) {
   await fetch(booking.checkoutUrl ?? '', { method: 'POST', body: card, redirect: 'manual' });
   const statusNow = async () =>
     (await leaver.call(getBooking, { params: { id: booking.id } })).status;
-  await vi.waitFor(async () => expect(await statusNow()).toMatch(/paid|confirmed/), 20_000);
+  await eventually(async () => expect(await statusNow()).toMatch(/paid|confirmed/));
   return booking;
 }
 

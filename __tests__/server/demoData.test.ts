@@ -5,9 +5,9 @@ import { join } from 'node:path';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { createApiCall } from '@/core/api/client';
 import { addEntry, getEntry } from '@/core/api/journal';
 
+import { clientFor } from './support/client';
 import { signInToDemo } from './support/demoUser';
 import { runProgram } from './support/deployment';
 import { startServerProcess } from './support/serverProcess';
@@ -31,6 +31,6 @@ test('the demo holds its folder even while frozen, and keeps its data when kille
 
   await demo.stop('SIGKILL');
   demo = await start();
-  const callAgain = createApiCall({ baseUrl: demo.baseUrl, readToken: () => token });
+  const callAgain = clientFor(demo.baseUrl, token);
   expect(await callAgain(getEntry, { params: { id: entry.id } })).toEqual(entry);
 }, 300_000);

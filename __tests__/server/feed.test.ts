@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createCheckIn, setCheckInPrivacy } from '@/core/api/checkIns';
 import { getFeed, setCheers, type FeedItem } from '@/core/api/feed';
@@ -11,6 +11,7 @@ import { found } from '@/core/refusal';
 import { HOUR_MS, isoAfter } from '@/core/time/zones';
 import { feedItems } from '@/server/db/schema/feed';
 
+import { eventually } from './support/eventually';
 import { fetchPhoto, makeFriends, upload, writeWine } from './support/journal';
 import { addRegion, addWinery } from './support/places';
 import { serverForFile } from './support/sharedServer';
@@ -151,7 +152,7 @@ describe('cheers', () => {
     await cheer(friend);
     await cheer(friend, false);
     await other.cheer(other.friend);
-    await vi.waitFor(() => expect(heard).toMatchObject([{ count: 1 }, { count: 0 }]));
-    await vi.waitFor(() => expect(overheard).toMatchObject([{ type: 'cheers.changed' }]));
+    await eventually(() => expect(heard).toMatchObject([{ count: 1 }, { count: 0 }]));
+    await eventually(() => expect(overheard).toMatchObject([{ type: 'cheers.changed' }]));
   });
 });

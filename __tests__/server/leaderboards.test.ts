@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -12,6 +12,7 @@ import { wineries } from '@/server/db/schema/catalogue';
 import { checkIns } from '@/server/db/schema/checkIns';
 import { changeCatalogue } from '@/server/features/catalogue/snapshot';
 import { hideCheckIns } from '@/server/features/checkIns/checkIns';
+import { lockStandings } from '@/server/features/leaderboards/standings';
 
 import { addRegion, addWinery } from './support/places';
 import { serverForFile } from './support/sharedServer';
@@ -143,7 +144,12 @@ test('boards equal a naive count after any mix of simultaneous changes', async (
         });
       } else {
         gone.add(user);
-        await ctx.db.delete(users).where(row);
+        await ctx.db.transaction(async (tx) => {
+          // The server erases only closed accounts, which no recount after a move can touch.
+          if (await tx.$count(users, and(row, isNull(users.closedAt))))
+            await lockStandings(tx, user.id);
+          await tx.delete(users).where(row);
+        });
       }
     }
 

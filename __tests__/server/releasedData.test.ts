@@ -3,9 +3,9 @@ import { join } from 'node:path';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { createApiCall } from '@/core/api/client';
 import { connectEmbedded } from '@/server/db/embedded';
 
+import { clientFor } from './support/client';
 import { ownViews } from './support/livedIn';
 import { FIXTURES_DIR, restoreReleased, type ReleasedData } from './support/releasedData';
 import { startTestServer } from './support/testServer';
@@ -19,7 +19,7 @@ test.each(releases)('%s migrates, and its users see what they saw', async (name)
   });
   onTestFinished(() => server.stop());
   server.setTime(data.now);
-  const as = (token: string) => createApiCall({ baseUrl: server.baseUrl, readToken: () => token });
+  const as = (token: string) => clientFor(server.baseUrl, token);
 
   const views = await ownViews(as(data.tokens.traveller), as(data.tokens.operator), data.ids);
   expect(views).toMatchObject(data.views);

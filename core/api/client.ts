@@ -23,6 +23,7 @@ export class NoAnswer extends Error {
 type ClientOptions = {
   baseUrl: string;
   readToken: () => string | null;
+  timeoutMs?: number;
   /** The token that was sent is no longer accepted. */
   onSignedOut?: () => void;
   onReachable?: (reachable: boolean) => void;
@@ -37,6 +38,7 @@ export type ApiCall = <E extends Endpoint>(
 export function createApiCall({
   baseUrl,
   readToken,
+  timeoutMs = TIMEOUT_MS,
   onSignedOut,
   onReachable,
 }: ClientOptions): ApiCall {
@@ -58,7 +60,7 @@ export function createApiCall({
               : false,
         },
         responseType: isFile ? 'text' : undefined,
-        timeout: parts.form ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+        timeout: parts.form ? UPLOAD_TIMEOUT_MS : timeoutMs,
         validateStatus: null,
       })
       .catch((error: unknown) => {

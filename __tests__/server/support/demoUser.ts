@@ -1,16 +1,17 @@
 import { randomBytes } from 'node:crypto';
 
 import { requestCode, updateMe, verifyCode } from '@/core/api/accounts';
-import { createApiCall } from '@/core/api/client';
+
+import { clientFor } from './client';
 
 /** Signs in to a running demo over HTTP: a new, onboarded traveller unless a contact is given. */
 export async function signInToDemo(baseUrl: string, contact?: string) {
   const name = `guest_${randomBytes(4).toString('hex')}`;
   const body = { contact: contact ?? `${name}@example.com` };
-  const anonymous = createApiCall({ baseUrl, readToken: () => null });
+  const anonymous = clientFor(baseUrl);
   const { demoCode: code = '' } = await anonymous(requestCode, { body });
   const { token, user } = await anonymous(verifyCode, { body: { ...body, code } });
-  const call = createApiCall({ baseUrl, readToken: () => token });
+  const call = clientFor(baseUrl, token);
   const profile = {
     username: name,
     displayName: name,

@@ -12,8 +12,8 @@ import { promisify } from 'node:util';
 import { SMTPServer } from 'smtp-server';
 
 import { requestCode, verifyCode } from '@/core/api/accounts';
-import { createApiCall } from '@/core/api/client';
 
+import { clientFor } from './client';
 import { createPostgresDatabase } from './databases';
 import { BIN, startServerProcess } from './serverProcess';
 
@@ -79,8 +79,7 @@ export async function prepareDeployment(postgresUrl: string) {
       const DATA_DIR = join(folder, randomUUID());
       const server = await startServerProcess(['serve'], { ...env, DATA_DIR, ...overrides });
       processes.push(server);
-      const as = (token: string | null) =>
-        createApiCall({ baseUrl: server.baseUrl, readToken: () => token });
+      const as = (token: string | null) => clientFor(server.baseUrl, token);
       return {
         ...server,
         as,

@@ -86,6 +86,8 @@ export async function openMarket(startAt = '2027-03-01T00:00:00.000Z') {
     setTime(moment: string) {
       now = moment;
       for (const each of [server, worker]) each.setTime(now);
+      // At once, where the processor's timer would answer at some moment of the next second.
+      processor.till.answerLateCards();
     },
     async restartWorker() {
       if (worker !== server) await worker.stop();

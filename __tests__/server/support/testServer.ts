@@ -6,7 +6,6 @@ import { join } from 'node:path';
 import { WebSocket } from 'ws';
 
 import type { StaffRole } from '@/core/accounts/roles';
-import { createApiCall } from '@/core/api/client';
 import type { SocketMessage } from '@/core/api/events';
 import { keepSocketOpen } from '@/core/api/liveSocket';
 import { DAY_MS, isoAfter, type Moment } from '@/core/time/zones';
@@ -14,6 +13,7 @@ import type { Letter } from '@/server/adapters/courier';
 import { diskMedia } from '@/server/adapters/diskMedia';
 import type { MediaStore } from '@/server/adapters/mediaStore';
 import type { Settings } from '@/server/context';
+import { broadcast } from '@/server/db/broadcast';
 import type { Connection } from '@/server/db/database';
 import { entitlements } from '@/server/db/schema/accounts';
 import { features } from '@/server/features';
@@ -21,12 +21,15 @@ import { openSession } from '@/server/features/accounts/sessions';
 import { ensureUser, readUser } from '@/server/features/accounts/users';
 import { startServer, type StartOptions } from '@/server/startServer';
 
+import { clientFor } from './client';
 import { openTestDatabase } from './databases';
 
 type TestServerOptions = StartOptions & {
   settings?: Partial<Settings>;
   connection?: Connection;
   media?: MediaStore;
+  /** What the clock shows at the start. It runs on from there until `setTime` stops it. */
+  startsAt?: string;
 };
 type Person = {
   role?: StaffRole;
@@ -44,11 +47,13 @@ export async function startTestServer({
   settings,
   connection,
   media,
+  startsAt,
   ...options
 }: TestServerOptions = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'wine-tour-guide-'));
   const letters: (Letter & { contact: string })[] = [];
   const closers: (() => void)[] = [];
+  const clockOffsetMs = startsAt ? Date.parse(startsAt) - Date.now() : 0;
   let frozenAt: string | undefined;
 
   const { ctx, app, stop } = await startServer(
@@ -65,15 +70,24 @@ export async function startTestServer({
       media: media ?? diskMedia(join(dataDir, 'media')),
       courier: { send: async (contact, letter) => void letters.push({ contact, ...letter }) },
       jobs: { start: async () => {}, nudge() {}, stop: async () => {} },
-      now: () => frozenAt ?? new Date().toISOString(),
+      now: () => frozenAt ?? isoAfter(Date.now(), clockOffsetMs),
     },
     options,
   );
   const baseUrl = await app.listen({ host: '127.0.0.1', port: 0 });
   ctx.settings.publicUrl = baseUrl;
 
-  /** Resolves once connected, with the list that events are added to. */
-  function listen(token: string) {
+  /** Broadcasts arrive in the order sent, so once this one is back, all before it are too. */
+  async function drainBroadcasts() {
+    const marker = { name: randomUUID() };
+    const arrival = new Promise((resolve) => ctx.broadcasts.on(marker, resolve));
+    await broadcast(ctx.db, marker, null);
+    await arrival;
+  }
+
+  /** Resolves once connected, with the list that later events are added to. */
+  async function listen(token: string) {
+    await drainBroadcasts();
     const events: SocketMessage[] = [];
     return new Promise<SocketMessage[]>((resolve) => {
       const onMessage = (message: SocketMessage) =>
@@ -91,7 +105,7 @@ export async function startTestServer({
     /** Mail and SMS that left the server. */
     letters,
     /** Calls with no token. */
-    call: createApiCall({ baseUrl, readToken: () => null }),
+    call: clientFor(baseUrl),
     /** Sessions last a year, so move the clock far before signing in. */
     setTime: (moment: Moment) => void (frozenAt = new Date(moment).toISOString()),
     async runJobs() {
@@ -109,7 +123,7 @@ export async function startTestServer({
           .values({ userId: id, productId: 'test', source: 'administrator', expiresAt });
       }
       const token = await openSession(ctx, id);
-      const call = createApiCall({ baseUrl, readToken: () => token });
+      const call = clientFor(baseUrl, token);
       return { ...(await readUser(ctx, id)), token, call, listen: () => listen(token) };
     },
     async stop() {
