@@ -66,6 +66,27 @@ test.each([
   expect(opening(hours, wall).state).toBe(state);
 });
 
+test.each([
+  ['2027-07-03', 'open'],
+  ['2027-07-05', 'closed'],
+  ['2027-11-25', 'closed'],
+  ['2028-12-30', 'open'],
+])('a US door that shuts on public holidays is, on %s, %s', (date, state) => {
+  const schedule = scheduleFor('Mo-Su 10:00-17:00; PH off', 'US', NOW);
+  expect(openingAt(schedule, 'UTC', `${date}T12:00:00Z`).state).toBe(state);
+});
+
+test.each(['AU', 'NZ', 'US', 'ZA'])(
+  'the public holidays of %s are known in any year',
+  (country) => {
+    for (let year = 2026; year < 2040; year++) {
+      const schedule = scheduleFor('10:00-17:00; PH off', country, `${year}-06-01T00:00:00Z`);
+      const stateOn = (day: string) => openingAt(schedule, 'UTC', `${year}-${day}T12:00:00Z`).state;
+      expect([stateOn('08-20'), stateOn('12-25')], String(year)).toEqual(['open', 'closed']);
+    }
+  },
+);
+
 test('the next change looks past midnight, closed days and daylight saving', () => {
   expect(opening('Fr 18:00-01:00', '2027-01-08 23:00')).toMatchObject({
     closesAt: inNz('2027-01-09 01:00'),

@@ -68,7 +68,7 @@ function daysOf(rules: OpeningHours, firstDay: number, count: number): DayHours[
     date.getMinutes();
 
   const days = Array.from({ length: count }, (): DayHours => ({ open: [], unsure: false }));
-  for (const [start, end, unsure] of rules.getOpenIntervals(midnight(0), midnight(count))) {
+  for (const [start, end, unsure] of intervalsOf(rules, midnight(0), midnight(count))) {
     const [from, to] = [minutesIn(start), minutesIn(end)];
     for (let index = Math.floor(from / MINUTES_A_DAY); index * MINUTES_A_DAY < to; index++) {
       const [day, dayStart] = [days[index], index * MINUTES_A_DAY];
@@ -78,6 +78,26 @@ function daysOf(rules: OpeningHours, firstDay: number, count: number): DayHours[
     }
   }
   return days;
+}
+
+/**
+ * The parser fails on the last day of a year whose New Year's Day was observed the day before, as
+ * happens in the US. So each New Year's Eve is asked for by itself, and at worst is unsure.
+ */
+function* intervalsOf(rules: OpeningHours, from: Date, until: Date) {
+  for (let start = from; start < until;) {
+    const eve = new Date(start.getFullYear(), 11, 31);
+    const isEve = start >= eve;
+    const next = isEve ? new Date(start.getFullYear() + 1, 0, 1) : eve;
+    const end = next < until ? next : until;
+    try {
+      yield* rules.getOpenIntervals(start, end);
+    } catch (error) {
+      if (!isEve) throw error;
+      yield [start, end, true] as const;
+    }
+    start = end;
+  }
 }
 
 function addSpan({ open }: DayHours, from: number, to: number): void {
