@@ -23,6 +23,7 @@ async function expectToKeepFiles(media: MediaStore) {
   expect(await text(await media.read('audio/short.mp3', { start: 2, end: 4 }))).toBe('234');
   expect(large.equals(await buffer(await media.read('roads/large.osm')))).toBe(true);
   expect((await media.keys()).toSorted()).toEqual(['audio/short.mp3', 'roads/large.osm']);
+  expect([await media.keys('audio'), await media.keys('aud')]).toEqual([['audio/short.mp3'], []]);
 
   await media.remove('audio/short.mp3');
   await media.remove('audio/short.mp3');

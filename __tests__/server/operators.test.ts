@@ -5,7 +5,7 @@ import { listGuidedTours } from '@/core/api/marketplace';
 import * as staff from '@/core/api/marketplaceStaff';
 
 import { openMarket } from './support/market';
-import { addRegion } from './support/places';
+import { addRegion, addWinery } from './support/places';
 
 const market = await openMarket();
 const { server, administrator, buy, hold } = market;
@@ -116,4 +116,20 @@ test('an operator is vetted only where a processor serves its country', async ()
   await expect(
     administrator.call(staff.setVetted, { params: { id }, body: { vetted: true } }),
   ).rejects.toMatchObject({ code: 'noProcessor' });
+});
+
+test("a tour may visit any listed winery of the operator's country, and those are offered", async () => {
+  const { ctx } = server;
+  const { owner, params, form } = await market.addTour();
+  const [next, abroad] = [await addRegion(ctx), await addRegion(ctx, { country: 'AU' })];
+  const neighbour = await addWinery(ctx, next.id, { name: 'A Neighbour' });
+  const foreign = await addWinery(ctx, abroad.id);
+  await addWinery(ctx, next.id, { status: 'draft' });
+
+  const stopIds = (await owner.call(staff.listStopChoices)).items.map(({ id }) => id);
+  expect(stopIds).toEqual([...form.stopIds, neighbour.id]);
+  const visit = (ids: string[]) =>
+    owner.call(staff.saveListing, { params, body: { ...form, stopIds: ids } });
+  expect(await visit(stopIds)).toMatchObject({ stopIds });
+  await expect(visit([foreign.id])).rejects.toMatchObject({ code: 'unknownWinery' });
 });

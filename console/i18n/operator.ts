@@ -103,6 +103,8 @@ export const operator = {
     facts: '{{price}} a person · {{minutes}} min · {{seats}} seats · {{weekly}} a week',
     addPhoto: 'Add a photo',
     replacePhoto: 'Replace photo',
+    stopsHint: 'Any in your country. Type the name of a winery, or of another region.',
+    noSuchWinery: 'No winery in your country has that name',
     includedHint: 'Press Enter after each, such as “Tasting fees”.',
     addTime: 'Add a time',
     time: 'Start time',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { endpoint } from '@/core/api/endpoint';
 import { byUuid, calendarDate, catalogueId, done, instant, listOf } from '@/core/api/fields';
+import { wineryLabel } from '@/core/api/journal';
 import { currency } from '@/core/api/marketplace';
 import { MINOR_PER_MAJOR } from '@/core/marketplace/money';
 import * as limits from '@/core/marketplace/rules';
@@ -111,6 +112,14 @@ export const listOwnListings = endpoint({
   summary: "The operator's guided tours",
   access: ['operator'],
   answer: listOf(listing),
+});
+
+export const listStopChoices = endpoint({
+  method: 'GET',
+  path: '/staff/operator/wineries',
+  summary: "The wineries of the operator's country, by region from its own outwards",
+  access: ['operator'],
+  answer: listOf(wineryLabel),
 });
 
 export const saveListing = endpoint({

@@ -28,10 +28,12 @@ export function diskMedia(root: string): MediaStore {
       ),
     read: async (key, range) => createReadStream(pathOf(key), range),
     remove: (key) => rm(pathOf(key), { force: true }),
-    async keys() {
-      await mkdir(root, { recursive: true });
-      const names = await readdir(root, { recursive: true });
-      return names.map((name) => name.replaceAll(sep, '/')).filter((key) => KEY.test(key));
+    async keys(folder = '') {
+      await mkdir(join(root, folder), { recursive: true });
+      const names = await readdir(join(root, folder), { recursive: true });
+      return names
+        .map((name) => join(folder, name).replaceAll(sep, '/'))
+        .filter((key) => KEY.test(key));
     },
   };
 }

@@ -10,5 +10,6 @@ export type MediaStore = {
   sizeOf(key: string): Promise<number | undefined>;
   read(key: string, range?: ByteRange): Promise<Readable>;
   remove(key: string): Promise<void>;
-  keys(): Promise<string[]>;
+  /** Those of one folder, or of all. */
+  keys(folder?: string): Promise<string[]>;
 };

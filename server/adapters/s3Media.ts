@@ -40,9 +40,10 @@ export async function openS3Media({ bucket: Bucket, ...account }: S3Settings): P
       return (await client.getObject({ Bucket, Key, Range })).Body as Readable;
     },
     remove: async (Key) => void (await client.deleteObject({ Bucket, Key })),
-    async keys() {
+    async keys(folder) {
+      const Prefix = folder && `${folder}/`;
       const keys: string[] = [];
-      for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket }))
+      for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket, Prefix }))
         keys.push(...Contents.flatMap(({ Key }) => Key ?? []));
       return keys;
     },

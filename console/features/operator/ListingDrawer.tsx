@@ -14,9 +14,16 @@ import {
 } from '@/console/components/form/fields';
 import { field } from '@/console/features/operator/formats';
 import { BlackoutField, WeeklyField } from '@/console/features/operator/scheduleFields';
-import { listRegionWineries } from '@/core/api/catalogue';
-import { listingForm, saveListing, type Listing, type Operator } from '@/core/api/marketplaceStaff';
+import {
+  listingForm,
+  listStopChoices,
+  saveListing,
+  type Listing,
+  type Operator,
+} from '@/core/api/marketplaceStaff';
 import { CURRENCIES, MINOR_PER_MAJOR, usualCurrency } from '@/core/marketplace/money';
+
+const MAX_CHOICES_SHOWN = 200;
 
 const BLANK = {
   title: '',
@@ -96,14 +103,21 @@ function PriceField() {
 
 function StopsField({ regionId }: { regionId: string }) {
   const { name, label } = field('stopIds');
+  const { t } = useTranslation();
   const { field: stops, fieldState } = useController({ name });
-  const wineries = useRead(listRegionWineries, { params: { id: regionId } }).data?.items ?? [];
+  const wineries = useRead(listStopChoices).data?.items ?? [];
   return (
     <MultiSelect
       label={label}
       searchable
       hidePickedOptions
-      data={wineries.map((winery) => ({ value: winery.id, label: winery.name }))}
+      limit={MAX_CHOICES_SHOWN}
+      description={t('operator.listings.stopsHint')}
+      nothingFoundMessage={t('operator.listings.noSuchWinery')}
+      data={wineries.map(({ id, name, ...region }) => ({
+        value: id,
+        label: region.regionId === regionId ? name : `${name} (${region.regionName})`,
+      }))}
       value={stops.value}
       onChange={stops.onChange}
       error={fieldState.error?.message}

@@ -267,6 +267,11 @@ CREATE TABLE "feed_items" (
 	CONSTRAINT "feed_items_type_refId_unique" UNIQUE("type","ref_id")
 );
 --> statement-breakpoint
+CREATE TABLE "unused_files" (
+	"key" text PRIMARY KEY NOT NULL,
+	"since" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"user_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,

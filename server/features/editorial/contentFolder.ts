@@ -15,6 +15,7 @@ import { obstacleTo, recogniseColumns } from '@/server/features/editorial/readin
 import { readNarration } from '@/server/features/editorial/reading/narration';
 import { checkImportSize, readSheet } from '@/server/features/editorial/reading/readSheet';
 import { unusable } from '@/server/features/editorial/reading/sheet';
+import { keepFiles } from '@/server/features/files/sweep';
 
 const REGIONS_FILE = 'regions.geojson';
 const WINERIES_FILE = 'wineries.csv';
@@ -110,6 +111,7 @@ export function planContentFolder(
 /** Goes before the records, so that none ever names a missing file. */
 export async function storeFolderAudio(ctx: Context, { narrations }: ContentFolder) {
   for (const { narration } of narrations) {
+    await keepFiles(ctx.db, [...narration.audioPaths.keys()]);
     await Promise.all(
       [...narration.audioPaths].map(async ([key, path]) => {
         if ((await ctx.media.sizeOf(key)) === undefined)

@@ -13,18 +13,21 @@ import { slugOf } from '@/server/features/editorial/changes';
 import { matchingRecords } from '@/server/features/editorial/lists';
 import { nameKey, nameKeys } from '@/server/features/editorial/planning/names';
 import { recordIn, saveRecord, withNewId } from '@/server/features/editorial/records';
+import { keepFiles } from '@/server/features/files/sweep';
 import type { Upload } from '@/server/http/route';
 
 const MAX_TITLE_LENGTH = 100;
 
 export async function storeAudio(ctx: Context, { bytes, fileName }: Upload): Promise<AudioFacts> {
   const facts = await measureAudio(bytes, fileName);
+  await keepFiles(ctx.db, [facts.audioKey]);
   await ctx.media.put(facts.audioKey, bytes);
   await ctx.db.insert(audioFiles).values(facts).onConflictDoNothing();
   return facts;
 }
 
 export async function uploadedAudio(ctx: Context, audioKey: string): Promise<AudioFacts> {
+  await keepFiles(ctx.db, [audioKey]);
   const [facts] = await ctx.db.select().from(audioFiles).where(eq(audioFiles.audioKey, audioKey));
   return found(facts, 'Uploaded audio');
 }

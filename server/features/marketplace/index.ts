@@ -2,7 +2,12 @@ import * as api from '@/core/api/marketplace';
 import * as staffApi from '@/core/api/marketplaceStaff';
 import type { Feature } from '@/server/feature';
 import { extendDepartures, readWeek, setSeats } from '@/server/features/marketplace/departures';
-import { readListings, replacePhoto, storeListing } from '@/server/features/marketplace/listings';
+import {
+  readListings,
+  readStopChoices,
+  replacePhoto,
+  storeListing,
+} from '@/server/features/marketplace/listings';
 import {
   readGuidedRegions,
   readMatches,
@@ -36,6 +41,9 @@ export const marketplace: Feature = {
     route(staffApi.saveOwnOperator, (ctx, { user, body }) => saveProfile(ctx, user.id, body)),
     operatorRoute(staffApi.listOwnListings, async (ctx, { id }) => ({
       items: await readListings(ctx, id),
+    })),
+    operatorRoute(staffApi.listStopChoices, async (ctx, operator) => ({
+      items: await readStopChoices(ctx, operator),
     })),
     operatorRoute(staffApi.saveListing, (ctx, operator, { params, body }) =>
       storeListing(ctx, operator, params.id, body),

@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto';
 
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Listing, ListingForm, Operator } from '@/core/api/marketplaceStaff';
+import { groupBy } from '@/core/collections';
+import { metresBetween } from '@/core/geo/distance';
+import { boxOfOutline, centreOf } from '@/core/maps/box';
 import { found, Refusal } from '@/core/refusal';
 import type { Context } from '@/server/context';
+import { onlyRow } from '@/server/db/database';
+import type { RegionRow } from '@/server/db/schema/catalogue';
 import { guidedTours, type GuidedTourRow } from '@/server/db/schema/marketplace';
-import { isListed, readCatalogue } from '@/server/features/catalogue/snapshot';
+import { isListed, readCatalogue, type Catalogue } from '@/server/features/catalogue/snapshot';
 import { signedLink } from '@/server/features/files/links';
 import { cleanPhoto } from '@/server/features/files/photos';
 import { lockTour, planDepartures } from '@/server/features/marketplace/departures';
@@ -33,12 +38,6 @@ export async function storeListing(
   form: ListingForm,
 ): Promise<Listing> {
   const catalogue = await readCatalogue(ctx);
-  function isVisitable(wineryId: string): boolean {
-    const winery = catalogue.wineries.get(wineryId);
-    if (!winery || !isListed(catalogue, winery)) return false;
-    return catalogue.regions.get(winery.regionId)?.country === country;
-  }
-
   return ctx.db.transaction(async (tx) => {
     const isOwn = eq(guidedTours.operatorId, operatorId);
     const earlier = await lockTour(tx, id);
@@ -50,7 +49,7 @@ export async function storeListing(
     const tour = found(saved, 'Guided tour');
     // A stop that was archived after it was chosen must not block other edits.
     const unknown = form.stopIds.find(
-      (stop) => !earlier?.stopIds.includes(stop) && !isVisitable(stop),
+      (stop) => !earlier?.stopIds.includes(stop) && !isVisitable(catalogue, country, stop),
     );
     if (unknown) {
       throw new Refusal(400, 'unknownWinery', `${unknown} is not a listed winery in ${country}`);
@@ -67,21 +66,47 @@ export async function storeListing(
   });
 }
 
+/** The earlier photo is left to the sweep, so that links to it go on working. */
 export async function replacePhoto(
   ctx: Context,
   operatorId: string,
   id: string,
   bytes: Buffer,
 ): Promise<Listing> {
+  const isOwn = and(eq(guidedTours.id, id), eq(guidedTours.operatorId, operatorId));
+  const [tour] = await ctx.db.select().from(guidedTours).where(isOwn);
+  found(tour, 'Guided tour');
   const photoKey = `listings/${randomUUID()}.jpg`;
   await ctx.media.put(photoKey, await cleanPhoto(bytes));
-  const earlier = await ctx.db.transaction(async (tx) => {
-    const tour = await lockTour(tx, id);
-    if (tour?.operatorId !== operatorId) return undefined;
-    await tx.update(guidedTours).set({ photoKey }).where(eq(guidedTours.id, id));
-    return tour;
-  });
-  const unusedKey = earlier ? earlier.photoKey : photoKey;
-  if (unusedKey) await ctx.media.remove(unusedKey);
-  return toListing(ctx, { ...found(earlier, 'Guided tour'), photoKey });
+  const saved = await ctx.db.update(guidedTours).set({ photoKey }).where(isOwn).returning();
+  return toListing(ctx, onlyRow(saved));
+}
+
+/** The wineries that a tour may visit: those of the operator's country, nearest regions first. */
+export async function readStopChoices(ctx: Context, { regionId, country }: Operator) {
+  const catalogue = await readCatalogue(ctx);
+  const middleOf = ({ bounds }: RegionRow) => centreOf(boxOfOutline(bounds));
+  const home = middleOf(found(catalogue.regions.get(regionId), 'Region'));
+  const regions = [...catalogue.regions.values()]
+    .filter((region) => region.country === country)
+    .map((region) => ({
+      region,
+      awayM: region.id === regionId ? -1 : metresBetween(home, middleOf(region)),
+    }))
+    .sort((a, b) => a.awayM - b.awayM);
+  const byRegion = groupBy(
+    [...catalogue.wineries.values()].filter((winery) => isVisitable(catalogue, country, winery.id)),
+    (winery) => winery.regionId,
+  );
+  return regions.flatMap(({ region }) =>
+    (byRegion.get(region.id) ?? [])
+      .sort((a, b) => a.name.localeCompare(b.name))
+      .map(({ id, name }) => ({ id, name, regionId: region.id, regionName: region.name })),
+  );
+}
+
+function isVisitable(catalogue: Catalogue, country: string, wineryId: string): boolean {
+  const winery = catalogue.wineries.get(wineryId);
+  if (!winery || !isListed(catalogue, winery)) return false;
+  return catalogue.regions.get(winery.regionId)?.country === country;
 }
