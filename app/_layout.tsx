@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 
 import { AppFrame } from '@/components/shell/AppFrame';
 import { fontFiles } from '@/constants/fonts';
+import { restoreCatalogue } from '@/stores/catalogue';
 import { watchConnection } from '@/stores/connection';
 import { restoreSession, useSession } from '@/stores/session';
 
@@ -21,6 +22,7 @@ export default function RootLayout() {
 
   useEffect(() => {
     void restoreSession();
+    void restoreCatalogue();
     return watchConnection();
   }, []);
 

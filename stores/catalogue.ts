@@ -28,7 +28,7 @@ export function currentCatalogue(): CatalogueIndex {
 }
 
 /** Reads the stored copy, once. One that cannot be read is simply fetched again. */
-function restoreCatalogue(): Promise<void> {
+export function restoreCatalogue(): Promise<void> {
   return (restoring ??= readText(FILE)
     .then((text) => void (text && useCatalogueStore.setState(stateOf(JSON.parse(text)))))
     .catch(() => {}));

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import type { RegionRecord, WineryRecord } from '@/core/api/catalogue';
-import { indexCatalogue } from '@/core/catalogue/copy';
+import type { RegionRecord, RegionTally, WineryRecord } from '@/core/api/catalogue';
+import { catchUp, EMPTY_COPY, indexCatalogue } from '@/core/catalogue/copy';
 import { boxOfRegion, featuredRegion } from '@/core/catalogue/featured';
 import { searchRegions, searchWineries, shortlist } from '@/core/catalogue/search';
 import { SUGGESTED_STOPS, suggestStops } from '@/core/catalogue/suggestion';
@@ -13,17 +13,27 @@ import { EVERY_DAY_TEN_TO_FIVE, regionRecord, wineryRecord } from '../support/ca
 
 const HERE = { lat: -41.5, lng: 173.85 };
 
-function indexOf(wineries: Partial<WineryRecord>[], regions: Partial<RegionRecord>[] = [{}]) {
-  return indexCatalogue({
+async function indexOf(
+  wineries: Partial<WineryRecord>[],
+  regions: Partial<RegionRecord>[] = [{}],
+  tallies: Record<string, RegionTally> = {},
+) {
+  const copy = await catchUp(EMPTY_COPY, async () => ({
+    version: '1',
+    hasMore: false,
+    reset: true,
     regions: regions.map(regionRecord),
     wineries: wineries.map(wineryRecord),
-    tallies: { regions: {}, narratedIds: ['Told'] },
-  });
+    removedRegionIds: [],
+    removedWineryIds: [],
+    tallies: { regions: tallies, narratedIds: ['Told'] },
+  }));
+  return indexCatalogue(copy);
 }
 
 const namesOf = (records: { name: string }[]) => records.map(({ name }) => name);
 
-const named = indexOf(
+const { wineries: named } = await indexOf(
   ["Hunter's Wines", 'Te Kairanga Māori', 'Château Élan', 'Bay View', 'Cloudy Bay', 'Embay'].map(
     (name) => ({ name }),
   ),
@@ -41,28 +51,27 @@ test.each([
   expect(namesOf(searchWineries(named, text))).toEqual(names);
 });
 
-test('any name is found by itself', () => {
+test('any name is found by itself', () =>
   fc.assert(
-    fc.property(fc.string({ unit: 'grapheme' }), (name) => {
-      expect(searchWineries(indexOf([{ name }]), name)).toHaveLength(1);
+    fc.asyncProperty(fc.string({ unit: 'grapheme' }), async (name) => {
+      expect(searchWineries((await indexOf([{ name }])).wineries, name)).toHaveLength(1);
     }),
-  );
-});
+  ));
 
-test('regions are searched the same way', () => {
-  const { regions } = indexOf([], [{ id: 'a', name: 'Hawke’s Bay' }, { name: 'Nelson' }]);
+test('regions are searched the same way', async () => {
+  const { regions } = await indexOf([], [{ id: 'a', name: 'Hawke’s Bay' }, { name: 'Nelson' }]);
   expect(namesOf(searchRegions(regions, 'hawkes'))).toEqual(['Hawke’s Bay']);
 });
 
-test('archived wineries resolve by id but are in no list', () => {
-  const index = indexOf([{ name: 'Gone', listed: false }, { name: 'Here' }]);
+test('archived wineries resolve by id but are in no list', async () => {
+  const index = await indexOf([{ name: 'Gone', listed: false }, { name: 'Here' }]);
   expect(namesOf(index.wineries)).toEqual(['Here']);
   expect(namesOf(index.wineriesByRegion.get('valley') ?? [])).toEqual(['Here']);
   expect(index.wineryById.get('Gone')?.listed).toBe(false);
 });
 
-test('filters narrow the list, and distance orders it', () => {
-  const index = indexOf(
+test('filters narrow the list, and distance orders it', async () => {
+  const index = await indexOf(
     [
       { name: 'Cape', regionId: 'cape', schedule: EVERY_DAY_TEN_TO_FIVE, lat: -33.9, lng: 18.8 },
       { name: 'Open', schedule: EVERY_DAY_TEN_TO_FIVE, ...moveBy(HERE, 900, 0) },
@@ -70,8 +79,7 @@ test('filters narrow the list, and distance orders it', () => {
     ],
     [{}, { id: 'cape', timeZone: 'Africa/Johannesburg' }],
   );
-  const names = (criteria: Parameters<typeof shortlist>[1]) =>
-    namesOf(shortlist(index, criteria).wineries);
+  const names = (criteria: Parameters<typeof shortlist>[1]) => namesOf(shortlist(index, criteria));
   expect(names({ regionId: 'cape' })).toEqual(['Cape']);
   expect(names({ openAt: '2027-01-06T23:00:00Z' })).toEqual(['Open']);
   expect(names({ openAt: '2027-01-06T10:00:00Z' })).toEqual(['Cape']);
@@ -107,21 +115,18 @@ test('a suggested tour repeats no stop, and needs two', () => {
   );
 });
 
-test('Explore opens near the traveller, else at home, and never on stories they cannot hear', () => {
+test('Explore opens near the traveller, else at home, and never on stories they cannot hear', async () => {
   const tally = { wineryCount: 2, narratedCount: 2, routableCount: 2, roads: 'full' } as const;
   const cape = { lat: -33.9, lng: 18.8 };
-  const index = indexCatalogue({
-    regions: [{}, { id: 'cape', country: 'ZA' }, { id: 'club', exclusive: true }].map(regionRecord),
-    wineries: ['A', 'B'].map((name) => wineryRecord({ name, regionId: 'cape', ...cape })),
-    tallies: {
-      regions: {
-        valley: { ...tally, audioMinutes: 9 },
-        cape: { ...tally, audioMinutes: 5 },
-        club: { ...tally, audioMinutes: 20 },
-      },
-      narratedIds: [],
+  const index = await indexOf(
+    ['A', 'B'].map((name) => ({ name, regionId: 'cape', ...cape })),
+    [{}, { id: 'cape', country: 'ZA' }, { id: 'club', exclusive: true }],
+    {
+      valley: { ...tally, audioMinutes: 9 },
+      cape: { ...tally, audioMinutes: 5 },
+      club: { ...tally, audioMinutes: 20 },
     },
-  });
+  );
   const visitor = { homeCountry: 'FR', membership: 'free' } as const;
   expect(featuredRegion(index, visitor)?.id).toBe('valley');
   expect(featuredRegion(index, { ...visitor, membership: 'member' })?.id).toBe('club');
@@ -129,11 +134,11 @@ test('Explore opens near the traveller, else at home, and never on stories they 
   expect(featuredRegion(index, { ...visitor, homeCountry: 'NZ' }, cape)?.id).toBe('cape');
 });
 
-test('one remote winery does not shrink the map of a busy region', () => {
+test('one remote winery does not shrink the map of a busy region', async () => {
   const heart = Array.from({ length: 25 }, (_, at) => ({
     name: `${at}`,
     ...moveBy(HERE, at * 200, 0),
   }));
-  const index = indexOf([...heart, { name: 'Remote', ...moveBy(HERE, 0, 40_000) }]);
+  const index = await indexOf([...heart, { name: 'Remote', ...moveBy(HERE, 0, 40_000) }]);
   expect(index.regions.map((region) => boxOfRegion(index, region))).toEqual([boxAround(heart)]);
 });

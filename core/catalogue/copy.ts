@@ -6,32 +6,23 @@ import type {
   Winery,
   WineryRecord,
 } from '@/core/api/catalogue';
-import { foldText } from '@/core/text/fold';
+import { searchKey, type Searchable } from '@/core/catalogue/searchKey';
 
-/** The catalogue as a phone stores it. */
+/** The catalogue as a phone stores it: sorted and keyed as it changes, so that opening it is quick. */
 export type CatalogueCopy = {
   version?: string;
-  regions: RegionRecord[];
-  wineries: WineryRecord[];
-  tallies: NonNullable<CatalogueChanges['tallies']>;
+  regions: Searchable<Region>[];
+  wineries: Searchable<Winery>[];
 };
 
 /** The lists hold what is listed, by name. The `ById` maps also hold what is archived. */
-export type CatalogueIndex = {
-  regions: Region[];
-  wineries: Winery[];
+export type CatalogueIndex = Omit<CatalogueCopy, 'version'> & {
   regionById: ReadonlyMap<string, Region>;
   wineryById: ReadonlyMap<string, Winery>;
   wineriesByRegion: ReadonlyMap<string, Winery[]>;
-  /** The `searchKey` of each name in `wineries`. */
-  searchKeys: string[];
 };
 
-export const EMPTY_COPY: CatalogueCopy = {
-  regions: [],
-  wineries: [],
-  tallies: { regions: {}, narratedIds: [] },
-};
+export const EMPTY_COPY: CatalogueCopy = { regions: [], wineries: [] };
 
 const NO_TALLY: RegionTally = {
   wineryCount: 0,
@@ -41,14 +32,6 @@ const NO_TALLY: RegionTally = {
   roads: 'none',
 };
 
-/** Folded, without apostrophes, and with a space before each word: "Hunter's" is " hunters". */
-export function searchKey(text: string): string {
-  const words = foldText(text)
-    .replace(/['’`]/g, '')
-    .replace(/[\s.,&/()–-]+/g, ' ');
-  return ` ${words.trim()}`;
-}
-
 /** Asks for pages until `copy` is current. Answers the same object when nothing has changed. */
 export async function catchUp(
   copy: CatalogueCopy,
@@ -56,61 +39,64 @@ export async function catchUp(
 ): Promise<CatalogueCopy> {
   let page = await fetchChanges(copy.version);
   if (page.version === copy.version) return copy;
-  const regions = new Map(copy.regions.map((region) => [region.id, region]));
-  const wineries = new Map(copy.wineries.map((winery) => [winery.id, winery]));
+  const regions = byId<Searchable<RegionRecord>>(copy.regions);
+  const wineries = byId<Searchable<WineryRecord>>(copy.wineries);
   for (;;) {
     merge(regions, page.reset, page.regions, page.removedRegionIds);
     merge(wineries, page.reset, page.wineries, page.removedWineryIds);
     if (!page.hasMore) break;
     page = await fetchChanges(page.version);
   }
+  const { version, tallies } = page;
+  const narratedIds = new Set(tallies?.narratedIds);
   return {
-    version: page.version,
-    regions: [...regions.values()],
-    wineries: [...wineries.values()],
-    tallies: page.tallies ?? copy.tallies,
+    version,
+    regions: byName(regions).map((region) => ({
+      ...region,
+      ...(tallies?.regions[region.id] ?? NO_TALLY),
+    })),
+    wineries: byName(wineries).map((winery) => ({
+      ...winery,
+      narrated: narratedIds.has(winery.id),
+    })),
   };
 }
 
-export function indexCatalogue({ tallies, ...copy }: CatalogueCopy): CatalogueIndex {
-  const narratedIds = new Set(tallies.narratedIds);
-  const regions = copy.regions.map((region) => ({
-    ...region,
-    ...(tallies.regions[region.id] ?? NO_TALLY),
-  }));
-  const wineries = copy.wineries.map((winery) => ({
-    ...winery,
-    narrated: narratedIds.has(winery.id),
-  }));
-  const listedRegions = listedByName(regions).map(({ record }) => record);
-  const listed = listedByName(wineries);
-  const wineriesByRegion = new Map(listedRegions.map(({ id }): [string, Winery[]] => [id, []]));
-  for (const { record } of listed) wineriesByRegion.get(record.regionId)?.push(record);
+export function indexCatalogue(copy: CatalogueCopy): CatalogueIndex {
+  const regions = copy.regions.filter(({ listed }) => listed);
+  const wineries = copy.wineries.filter(({ listed }) => listed);
+  const wineriesByRegion = new Map(regions.map(({ id }): [string, Winery[]] => [id, []]));
+  for (const winery of wineries) wineriesByRegion.get(winery.regionId)?.push(winery);
   return {
-    regions: listedRegions,
-    wineries: listed.map(({ record }) => record),
-    regionById: new Map(regions.map((region) => [region.id, region])),
-    wineryById: new Map(wineries.map((winery) => [winery.id, winery])),
+    regions,
+    wineries,
+    regionById: byId(copy.regions),
+    wineryById: byId(copy.wineries),
     wineriesByRegion,
-    searchKeys: listed.map(({ key }) => key),
   };
 }
 
-function merge<Item extends { id: string }>(
-  known: Map<string, Item>,
+function byId<Item extends { id: string }>(records: Item[]): Map<string, Item> {
+  const map = new Map<string, Item>();
+  for (const record of records) map.set(record.id, record);
+  return map;
+}
+
+function merge<Item extends { id: string; name: string }>(
+  known: Map<string, Searchable<Item>>,
   reset: boolean,
   changed: Item[],
   removedIds: string[],
 ): void {
   if (reset) known.clear();
-  for (const record of changed) known.set(record.id, record);
+  for (const record of changed)
+    known.set(record.id, { ...record, searchKey: searchKey(record.name) });
   for (const id of removedIds) known.delete(id);
 }
 
 // By key and not by collator, which takes seconds for a large catalogue on Hermes.
-function listedByName<Item extends { name: string; listed: boolean }>(records: Item[]) {
-  return records
-    .filter(({ listed }) => listed)
-    .map((record) => ({ record, key: searchKey(record.name) }))
-    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key));
+function byName<Item>(records: Map<string, Searchable<Item>>): Searchable<Item>[] {
+  return [...records.values()].sort(
+    (a, b) => Number(a.searchKey > b.searchKey) - Number(a.searchKey < b.searchKey),
+  );
 }

@@ -12,7 +12,7 @@ const MANY_WINERIES = 20;
 /** So many times the usual distance from the heart of a region. */
 const FAR_FLUNG = 4;
 
-const median = (values: number[]) => values.sort((a, b) => a - b)[values.length >> 1] ?? 0;
+const median = (values: number[]) => Float64Array.from(values).sort()[values.length >> 1] ?? 0;
 
 export function isTourable(region: Region): boolean {
   return region.routableCount >= MIN_STOPS;
@@ -27,8 +27,9 @@ export function boxOfRegion({ wineriesByRegion }: CatalogueIndex, region: Region
     lat: median(wineries.map(({ lat }) => lat)),
     lng: median(wineries.map(({ lng }) => lng)),
   };
-  const reachM = FAR_FLUNG * median(wineries.map((winery) => metresBetween(heart, winery)));
-  return boxAround(wineries.filter((winery) => metresBetween(heart, winery) <= reachM));
+  const distancesM = wineries.map((winery) => metresBetween(heart, winery));
+  const reachM = FAR_FLUNG * median(distancesM);
+  return boxAround(wineries.filter((_, at) => (distancesM[at] ?? 0) <= reachM));
 }
 
 /** Where Explore opens: a region with stories that this user can tour, near them or at home. */

@@ -1,6 +1,7 @@
 import type { Region, Winery } from '@/core/api/catalogue';
-import { searchKey, type CatalogueIndex } from '@/core/catalogue/copy';
+import type { CatalogueIndex } from '@/core/catalogue/copy';
 import { localClock, stateOnClock, type LocalClock } from '@/core/catalogue/hours';
+import { searchKey, type Searchable } from '@/core/catalogue/searchKey';
 import { metresBetween, type Position } from '@/core/geo/distance';
 import type { Moment } from '@/core/time/zones';
 
@@ -13,8 +14,8 @@ export type WineryCriteria = {
   nearestTo?: Position;
 };
 
-/** Wineries in the order to show them, with the search key of each. */
-export type Shortlist = Pick<CatalogueIndex, 'wineries' | 'searchKeys'>;
+/** Wineries in the order to show them. */
+type Shortlist = Searchable<Winery>[];
 
 /** The slow half of a search. It depends on no typed text, so it runs once and not at each key. */
 export function shortlist(index: CatalogueIndex, criteria: WineryCriteria): Shortlist {
@@ -25,16 +26,18 @@ export function shortlist(index: CatalogueIndex, criteria: WineryCriteria): Shor
     return clock !== undefined && stateOnClock(winery.schedule, clock) === 'open';
   };
 
-  const kept: { winery: Winery; key: string; distanceM: number }[] = [];
-  index.wineries.forEach((winery, at) => {
-    if (regionId !== undefined && winery.regionId !== regionId) return;
-    if (narratedOnly && !winery.narrated) return;
-    if (excludedIds?.has(winery.id) || (clocks && !isOpen(winery))) return;
-    const distanceM = nearestTo ? metresBetween(nearestTo, winery) : 0;
-    kept.push({ winery, key: index.searchKeys[at] ?? '', distanceM });
-  });
-  if (nearestTo) kept.sort((a, b) => a.distanceM - b.distanceM);
-  return { wineries: kept.map(({ winery }) => winery), searchKeys: kept.map(({ key }) => key) };
+  const kept = index.wineries.filter(
+    (winery) =>
+      (regionId === undefined || winery.regionId === regionId) &&
+      (!narratedOnly || winery.narrated) &&
+      !excludedIds?.has(winery.id) &&
+      (!clocks || isOpen(winery)),
+  );
+  if (!nearestTo) return kept;
+  return kept
+    .map((winery) => ({ winery, distanceM: metresBetween(nearestTo, winery) }))
+    .sort((a, b) => a.distanceM - b.distanceM)
+    .map(({ winery }) => winery);
 }
 
 /**
@@ -43,21 +46,20 @@ export function shortlist(index: CatalogueIndex, criteria: WineryCriteria): Shor
  */
 export function searchWineries(list: Shortlist, text: string, keepOrder = false): Winery[] {
   const words = wordsOf(text);
-  if (words.length === 0) return list.wineries;
+  if (words.length === 0) return list;
   const opening = ` ${words[0]}`;
   const [leading, inner, rest]: [Winery[], Winery[], Winery[]] = [[], [], []];
-  list.wineries.forEach((winery, at) => {
-    const key = list.searchKeys[at] ?? '';
-    if (!holdsAll(key, words)) return;
-    const position = keepOrder ? 0 : key.indexOf(opening);
+  for (const winery of list) {
+    if (!holdsAll(winery.searchKey, words)) continue;
+    const position = keepOrder ? 0 : winery.searchKey.indexOf(opening);
     (position === 0 ? leading : position > 0 ? inner : rest).push(winery);
-  });
+  }
   return leading.concat(inner, rest);
 }
 
-export function searchRegions(regions: readonly Region[], text: string): Region[] {
+export function searchRegions(regions: Searchable<Region>[], text: string): Region[] {
   const words = wordsOf(text);
-  return regions.filter(({ name }) => holdsAll(searchKey(name), words));
+  return regions.filter((region) => holdsAll(region.searchKey, words));
 }
 
 function wordsOf(text: string): string[] {
