@@ -33,6 +33,7 @@ const TARGETS = {
       'stores',
       'index.ts',
       'app.config.ts',
+      'metro.config.cjs',
     ],
     build() {
       setUp(
