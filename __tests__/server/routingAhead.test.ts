@@ -1,14 +1,13 @@
 import { eq } from 'drizzle-orm';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { TOUR_MODES } from '@/core/tours/rules';
 import { wineries } from '@/server/db/schema/catalogue';
 import { changeCatalogue } from '@/server/features/catalogue/snapshot';
-import { roadCoverage } from '@/server/features/roads/coverage';
-import { currentNetwork } from '@/server/features/roads/service';
-import { openNetwork, type RoadNetwork } from '@/server/routing/network';
+import { openNetwork } from '@/server/routing/network';
 
 import { addRegion, addWinery } from './support/places';
+import { PATIENTLY, routedAhead } from './support/routedAhead';
 import { serverForFile } from './support/sharedServer';
 import { drawMap, place, uploadRoads, type Point } from './support/tinyMaps';
 
@@ -29,30 +28,32 @@ for (const [id, pin] of Object.entries(pins)) await addWinery(ctx, 'valley', { i
 
 /** The same roads as a restart would find them, with Valhalla out of reach. */
 async function settledAndReopened() {
-  await roadCoverage(ctx);
-  const serving = currentNetwork(ctx) as RoadNetwork;
-  await vi.waitUntil(serving.groundwork.isIdle, { timeout: 100_000 });
+  const serving = await routedAhead(ctx);
   const reopened = openNetwork(serving.graphDir, (error) => expect.unreachable(String(error)));
   reopened.router.close();
   onTestFinished(reopened.close);
   return { serving, reopened };
 }
 
-test('every leg of a region is kept before anyone asks, just as Valhalla gives it', async () => {
-  const { serving, reopened } = await settledAndReopened();
-  for (const mode of TOUR_MODES) {
-    for (const from of Object.values(pins)) {
-      for (const to of Object.values(pins).filter((pin) => pin !== from)) {
-        const direct = await serving.router.ask('leg', mode, from, to);
-        expect(await reopened.leg(mode, from, to)).toEqual(direct);
+test(
+  'every leg of a region is kept before anyone asks, just as Valhalla gives it',
+  PATIENTLY,
+  async () => {
+    const { serving, reopened } = await settledAndReopened();
+    for (const mode of TOUR_MODES) {
+      for (const from of Object.values(pins)) {
+        for (const to of Object.values(pins).filter((pin) => pin !== from)) {
+          const direct = await serving.router.ask('leg', mode, from, to);
+          expect(await reopened.leg(mode, from, to)).toEqual(direct);
+        }
       }
     }
-  }
-  expect((await reopened.leg('drive', pins.west, pins.hill))?.distanceM).toBeCloseTo(6000, -2);
-  expect(await reopened.leg('drive', pins.west, pins.island)).toBeNull();
-});
+    expect((await reopened.leg('drive', pins.west, pins.hill))?.distanceM).toBeCloseTo(6000, -2);
+    expect(await reopened.leg('drive', pins.west, pins.island)).toBeNull();
+  },
+);
 
-test('a moved pin gets new legs, and its old ones are dropped', async () => {
+test('a moved pin gets new legs, and its old ones are dropped', PATIENTLY, async () => {
   const moved = pinAt([7.5, 0]);
   await changeCatalogue(ctx, (tx) => tx.update(wineries).set(moved).where(eq(wineries.id, 'hill')));
   const { reopened } = await settledAndReopened();

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { planTour, rerouteLeg, suggestBikeLoop, type RouteChoice } from '@/core/api/tours';
 import { metresBetween } from '@/core/geo/distance';
@@ -7,10 +7,9 @@ import { decodePath } from '@/core/geo/path';
 import { ORIGIN_ID } from '@/core/tours/rules';
 import { wineries } from '@/server/db/schema/catalogue';
 import { changeCatalogue } from '@/server/features/catalogue/snapshot';
-import { roadCoverage } from '@/server/features/roads/coverage';
-import { currentNetwork } from '@/server/features/roads/service';
 
 import { addRegion, addWinery } from './support/places';
+import { PATIENTLY, routedAhead } from './support/routedAhead';
 import { serverForFile } from './support/sharedServer';
 import { addClipAt, drawMap, place, uploadRoads, type Point } from './support/tinyMaps';
 
@@ -296,29 +295,29 @@ describe('optimising', () => {
     expect(stopIds).toEqual(['west', 'middle', 'east', 'hill', 'back']);
   });
 
-  test('follows a moved pin, before and after the work done ahead has caught up', async () => {
-    const caughtUp = async () => {
-      await roadCoverage(ctx);
-      await vi.waitUntil(() => currentNetwork(ctx)?.groundwork.isIdle(), { timeout: 100_000 });
-    };
-    const best = async () => {
-      const { stopIds, totalDistanceM } = await plan(['west', 'middle', 'mover'], {
-        optimise: true,
-      });
-      return [stopIds, km(totalDistanceM)];
-    };
-    await caughtUp();
-    expect(await best()).toEqual([['west', 'mover', 'middle'], 4]);
-    await changeCatalogue(ctx, (tx) =>
-      tx
-        .update(wineries)
-        .set(place([10, 0]))
-        .where(eq(wineries.id, 'mover')),
-    );
-    expect(await best()).toEqual([['west', 'middle', 'mover'], 9]);
-    await caughtUp();
-    expect(await best()).toEqual([['west', 'middle', 'mover'], 9]);
-  });
+  test(
+    'follows a moved pin, before and after the work done ahead has caught up',
+    PATIENTLY,
+    async () => {
+      const best = async () => {
+        const { stopIds, totalDistanceM } = await plan(['west', 'middle', 'mover'], {
+          optimise: true,
+        });
+        return [stopIds, km(totalDistanceM)];
+      };
+      await routedAhead(ctx);
+      expect(await best()).toEqual([['west', 'mover', 'middle'], 4]);
+      await changeCatalogue(ctx, (tx) =>
+        tx
+          .update(wineries)
+          .set(place([10, 0]))
+          .where(eq(wineries.id, 'mover')),
+      );
+      expect(await best()).toEqual([['west', 'middle', 'mover'], 9]);
+      await routedAhead(ctx);
+      expect(await best()).toEqual([['west', 'middle', 'mover'], 9]);
+    },
+  );
 });
 
 describe('a suggested bike loop', () => {
