@@ -13,6 +13,7 @@ import {
   stopSpeech,
 } from '@/core/engine/playback';
 import { currentLeg, legTally } from '@/core/engine/standing';
+import { noteFinalStay, watchForStay } from '@/core/engine/stays';
 import { readFix } from '@/core/engine/track';
 import { clipOf, fillSilence, triggerByRadius, triggerByTiming } from '@/core/engine/triggers';
 import { STALE_FIX_MS } from '@/core/engine/tuning';
@@ -146,11 +147,12 @@ function takeFixes(step: Step, fixes: readonly Fix[]): void {
   for (const given of [...fixes].sort((a, b) => a.at - b.at)) {
     // A fix from the future would shut out every true one after it.
     const fix = { ...given, at: Math.min(Math.round(given.at), state.now) };
-    const previous = state.track?.fix ?? fix;
+    const previous = state.track;
     const { track, cameFrom } = readFix(state.track, fix, state.now - fix.at > STALE_FIX_MS);
     state.track = track;
     if (!track || !cameFrom) continue;
-    followRoad(step, fix, metresBetween(previous, fix));
+    if (previous) watchForStay(step, previous, fix.at);
+    followRoad(step, fix, metresBetween(previous?.fix ?? fix, fix));
     watchStops(step, track);
     // A fix from before the tour is the phone's cache, not a place that the tour has passed.
     if (fix.at >= state.startedAt - STALE_FIX_MS) triggerByRadius(step, cameFrom, fix);
@@ -182,6 +184,7 @@ function endTour(step: Step): void {
   const { state } = step;
   hush(step);
   dropStory(step);
+  noteFinalStay(step);
   for (const clipId of state.queue) miss(state, clipId);
   const { legsDone, legCount } = legTally(state);
   state.queue = [];

@@ -5,7 +5,7 @@ import type { TourStatus } from '@/core/tours/rules';
 /** Times throughout the engine are milliseconds since the epoch. */
 export type Fix = Position & { at: number; accuracyM: number | null; speedMps: number | null };
 
-/** The fix that came nearest to a stop during a visit: enough to check in with afterwards. */
+/** The fix that came nearest to a stop while resting there: enough to check in with afterwards. */
 export type Stay = Position & { wineryId: string; at: string; accuracyM: number };
 
 export type Clip = Pick<

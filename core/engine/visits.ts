@@ -1,15 +1,12 @@
 import { NO_PROGRESS, say } from '@/core/engine/directions';
+import { metresFromGrounds, NEAR_M } from '@/core/engine/grounds';
 import { announceNextStop, dropStop, isWayHome, legTo, visitNext } from '@/core/engine/itinerary';
-import { lineOf } from '@/core/engine/line';
 import { currentLeg, isOnRoad, metresLeft, stopOf } from '@/core/engine/standing';
 import { SLOW_MPS } from '@/core/engine/tuning';
-import type { Course, Fix, Leg, Step, Track } from '@/core/engine/types';
-import { metresBetween, type Position } from '@/core/geo/distance';
-import { nearestOnSegment } from '@/core/geo/path';
+import type { Fix, Step, Track } from '@/core/engine/types';
 import { SECOND_MS } from '@/core/time/zones';
 import { ORIGIN_ID } from '@/core/tours/rules';
 
-const NEAR_M = 100;
 /** With more road than this to go, slowing down beside a stop is a junction, not the gate. */
 const LAST_STRETCH_M = 250;
 const LEAVE_M = 120;
@@ -18,7 +15,7 @@ const GONE_M = 400;
 const SETTLED_MS = 90 * SECOND_MS;
 const NEXT_DOOR = { metres: 250, afterMs: 15 * SECOND_MS };
 
-/** Notices the traveller reaching a stop, staying at it and leaving it. */
+/** Notices the traveller reaching a stop and leaving it. */
 export function watchStops(step: Step, track: Track): void {
   const { course, state } = step;
   const isSlow = track.speedMps !== null && track.speedMps < SLOW_MPS[course.mode];
@@ -77,7 +74,6 @@ export function arriveAt(step: Step, stopId: string): void {
   state.legIndex += 1;
   state.progress = NO_PROGRESS;
   state.prompts = [];
-  if (fix) noteStay(step, fix);
   // Someone who starts the tour at its first stop knows where they are.
   if (leg.geometry || leg.fromId !== ORIGIN_ID) {
     say(state, { kind: 'arrival', name: stop.name, isLast: !currentLeg(state) });
@@ -87,7 +83,6 @@ export function arriveAt(step: Step, stopId: string): void {
 function watchVisit(step: Step, fix: Fix, isSlow: boolean): void {
   const { course, state } = step;
   if (!state.visit) return;
-  noteStay(step, fix);
   const awayM = metresFromGrounds(course, state.legs[state.legIndex - 1], fix);
   const nearestM = Math.min(state.visit.nearestM, awayM);
   const leg = currentLeg(state);
@@ -100,26 +95,4 @@ function watchVisit(step: Step, fix: Fix, isSlow: boolean): void {
     state.visit = null;
     announceNextStop(step);
   } else if (nearestM < state.visit.nearestM) state.visit = { ...state.visit, nearestM };
-}
-
-function noteStay({ course, state }: Step, fix: Fix): void {
-  const stop = stopOf(course, state.visit?.stopId);
-  if (!stop) return;
-  const known = state.stays.find(({ wineryId }) => wineryId === stop.id);
-  if (known && metresBetween(known, stop) <= metresBetween(fix, stop)) return;
-  const { lat, lng, accuracyM } = fix;
-  const at = new Date(fix.at).toISOString();
-  state.stays = [
-    ...state.stays.filter((stay) => stay !== known),
-    { wineryId: stop.id, at, lat, lng, accuracyM: accuracyM ?? 0 },
-  ];
-}
-
-/** A pin is a building, and the gate is where the road ends: the grounds lie between them. */
-function metresFromGrounds(course: Course, leg: Leg | undefined, position: Position): number {
-  const stop = stopOf(course, leg?.toId);
-  if (!leg || !stop) return Infinity;
-  const following = course.legs.find(({ fromId }) => fromId === stop.id);
-  const gate = lineOf(leg).points.at(-1) ?? (following && lineOf(following).points[0]) ?? stop;
-  return nearestOnSegment(position, gate, stop).distanceM;
 }
