@@ -1,12 +1,12 @@
-import type { LiveEvent } from '@/core/api/events';
+import type { SocketMessage } from '@/core/api/events';
 import { keepSocketOpen } from '@/core/api/liveSocket';
 import { refreshReads } from '@/services/queries';
 import { serverAddress } from '@/services/serverAddress';
 import { createSignal } from '@/services/signal';
 
-const liveEvent = createSignal<LiveEvent>();
+const socketMessage = createSignal<SocketMessage>();
 
-export const onLiveEvent = liveEvent.on;
+export const onSocketMessage = socketMessage.on;
 
 /** Every event, and every reconnection, refreshes what is on screen. Returns the function that stops. */
 export function followLiveEvents(token: string): () => void {
@@ -16,7 +16,7 @@ export function followLiveEvents(token: string): () => void {
     open: (url) => new WebSocket(url),
     onMessage(message) {
       void refreshReads();
-      if (message.type !== 'ready') liveEvent.emit(message);
+      socketMessage.emit(message);
     },
   });
 }

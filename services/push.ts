@@ -1,6 +1,7 @@
 import type { LiveEvent } from '@/core/api/events';
 import { t } from '@/i18n';
-import { onLiveEvent } from '@/services/liveEvents';
+import { onSocketMessage } from '@/services/liveEvents';
+import { eventsSinceLastLook } from '@/services/missedEvents';
 import type { LocalNotice } from '@/services/notifications';
 
 export type PushGateway = {
@@ -10,21 +11,39 @@ export type PushGateway = {
   onMessage(handler: (message: LocalNotice) => void): () => void;
 };
 
-/** Makes its messages from the socket's events, so it needs no vendor. Its token is the user's id. */
+/**
+ * Makes its messages from the socket's events, and from what changed while the socket was closed,
+ * so it needs no vendor. Its token is the user's id.
+ */
 export function localPushGateway(): PushGateway {
-  let recipient: string | undefined;
+  let recipient = '';
   return {
     register: async (token) => void (recipient = token),
-    onMessage: (handler) =>
-      onLiveEvent((event) => {
-        const message = messageFor(event, recipient);
+    onMessage(handler) {
+      function tell(event: LiveEvent) {
+        const message = messageFor(event);
         if (message) handler(message);
-      }),
+      }
+      return onSocketMessage((event) => {
+        if (event.type === 'ready') {
+          void eventsSinceLastLook(recipient).then((missed) => missed.forEach(tell));
+        } else if (isAbout(event, recipient)) {
+          tell(event);
+          // Marks it as seen, or the next connection would tell it again.
+          void eventsSinceLastLook(recipient);
+        }
+      });
+    },
   };
 }
 
+/** An agent also hears of everyone else's requests. */
+function isAbout(event: LiveEvent, recipient: string): boolean {
+  return 'travellerId' in event ? event.travellerId === recipient : event.type === 'booking.status';
+}
+
 /** Nothing for what the traveller did themselves. */
-function messageFor(event: LiveEvent, recipient: string | undefined): LocalNotice | undefined {
+function messageFor(event: LiveEvent): LocalNotice | undefined {
   if (event.type === 'cheers.changed') return undefined;
   if (event.type === 'booking.status') {
     if (event.status !== 'confirmed' && event.status !== 'refunded') return undefined;
@@ -36,7 +55,7 @@ function messageFor(event: LiveEvent, recipient: string | undefined): LocalNotic
   }
   const news = event.type === 'message.new' ? event.senderRole : event.status;
   const isOwnDoing = news === 'user' || news === 'submitted' || news === 'cancelled';
-  if (isOwnDoing || event.travellerId !== recipient) return undefined;
+  if (isOwnDoing) return undefined;
   return {
     title: t(`concierge.push.${news}`),
     body: event.wineryName,

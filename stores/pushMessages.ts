@@ -1,6 +1,7 @@
+import { forgetLastLook } from '@/services/missedEvents';
 import { showNotification, type LocalNotice } from '@/services/notifications';
 import type { PushGateway } from '@/services/push';
-import { useSession } from '@/stores/session';
+import { onAccountLeft, useSession } from '@/stores/session';
 
 /** Raises a notification for each message, until the returned function is called. */
 export function raisePushMessages(gateway: PushGateway, token: string): () => void {
@@ -23,3 +24,5 @@ export function raisePushMessages(gateway: PushGateway, token: string): () => vo
   ];
   return () => subscriptions.forEach((stop) => stop());
 }
+
+onAccountLeft(() => void forgetLastLook());

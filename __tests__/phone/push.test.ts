@@ -1,14 +1,19 @@
-import type { LiveEvent } from '@/core/api/events';
+import { listBookings } from '@/core/api/bookings';
+import { listRequests, type TastingRequest } from '@/core/api/concierge';
+import type { SocketMessage } from '@/core/api/events';
+import { eventsSinceLastLook, forgetLastLook } from '@/services/missedEvents';
 import { showNotification } from '@/services/notifications';
 import { localPushGateway } from '@/services/push';
 import { createSignal } from '@/services/signal';
 import { raisePushMessages } from '@/stores/pushMessages';
 import { holdSignIn } from '@/stores/session';
 
-const mockSocket = createSignal<LiveEvent>();
+import { fakeServer } from './support/fakeServer';
+
+const mockSocket = createSignal<SocketMessage>();
 
 jest.mock('@/services/liveEvents', () => ({
-  onLiveEvent: (listener: () => void) => mockSocket.on(listener),
+  onSocketMessage: (listener: () => void) => mockSocket.on(listener),
 }));
 jest.mock('@/services/notifications', () => ({ showNotification: jest.fn() }));
 
@@ -45,4 +50,44 @@ test('while a tour is moving the news waits, and only the latest is shown', () =
   expect(shown()).toEqual([]);
   holdSignIn(false);
   expect(shown()).toMatchObject([{ title: 'Your tasting is confirmed' }]);
+});
+
+describe('on connecting again', () => {
+  async function hear(message: SocketMessage, request: Partial<TastingRequest>) {
+    const unchanged = { id: 'r1', status: 'submitted', updatedAt: '1', awaitsReply: false };
+    const items = [{ ...unchanged, winery: { name: 'Test Cellars' }, ...request }];
+    fakeServer.on(listRequests, () => ({ items: items as TastingRequest[] }));
+    mockSocket.emit(message);
+    // Looks are taken in turn, so this one ends after the gateway's.
+    await eventsSinceLastLook('me');
+  }
+  const connect = (request: Partial<TastingRequest>) => hear({ type: 'ready' }, request);
+
+  beforeEach(async () => {
+    fakeServer.reset();
+    fakeServer.on(listBookings, () => ({ items: [] }));
+    await eventsSinceLastLook('me');
+    await forgetLastLook();
+    await connect({});
+  });
+
+  test('a change that was missed is told, once', async () => {
+    await connect({ status: 'confirmed', updatedAt: '2' });
+    await connect({ status: 'confirmed', updatedAt: '2' });
+    expect(shown()).toMatchObject([{ title: 'Your tasting is confirmed', path: '/concierge/r1' }]);
+  });
+
+  test('the concierge’s reply is told, and one’s own message is not', async () => {
+    await connect({ updatedAt: '2', awaitsReply: true });
+    expect(shown()).toEqual([]);
+    await connect({ updatedAt: '3' });
+    expect(shown()).toMatchObject([{ path: '/concierge/r1' }]);
+  });
+
+  test('what the socket already told is not told again', async () => {
+    const confirmed = { status: 'confirmed', updatedAt: '2' } as const;
+    await hear({ type: 'request.status', status: 'confirmed', ...about }, confirmed);
+    await connect(confirmed);
+    expect(shown()).toHaveLength(1);
+  });
 });

@@ -41,7 +41,11 @@ export const tastingRequest = z.object({
   /** HH:mm at the winery. */
   confirmedTime: z.string().nullable(),
   declineReason: z.string().nullable(),
+  /** The last message of the thread is the traveller's. */
+  awaitsReply: z.boolean(),
   createdAt: instant,
+  /** The last change of status or message. */
+  updatedAt: instant,
 });
 
 export const message = z.object({

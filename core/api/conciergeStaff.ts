@@ -11,7 +11,6 @@ const queuedRequest = tastingRequest.extend({
   /** The agent who claimed or settled it. */
   agentName: z.string().nullable(),
   /** The traveller wrote last. */
-  awaitsReply: z.boolean(),
 });
 
 const requestDetail = queuedRequest.extend({
