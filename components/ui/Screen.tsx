@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
 import { OfflineBanner } from '@/components/ui/Banner';
+import { Footer } from '@/components/ui/Footer';
 import { Header, type HeaderProps } from '@/components/ui/Header';
 import { colors, space } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/useClearance';
@@ -42,7 +43,7 @@ export function Screen({
       ) : (
         <View style={styles.page}>{children}</View>
       )}
-      {footer && <View style={[styles.footer, { paddingBottom: clearance }]}>{footer}</View>}
+      {footer && <Footer>{footer}</Footer>}
     </KeyboardAvoidingView>
   );
 }
@@ -50,11 +51,4 @@ export function Screen({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   content: { flexGrow: 1, padding: space.gutter, gap: space.section },
-  footer: {
-    paddingHorizontal: space.gutter,
-    paddingTop: space.md,
-    gap: space.sm,
-    borderTopWidth: 1,
-    borderColor: colors.hairline,
-  },
 });

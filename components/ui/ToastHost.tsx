@@ -7,19 +7,14 @@ import { Touchable } from '@/components/ui/Touchable';
 import { colors, floatingShadow, radius, size, space } from '@/constants/theme';
 import { useTabBarBottom } from '@/hooks/useClearance';
 import { presentToast, type ToastAction } from '@/services/toast';
+import { useFooter } from '@/stores/footer';
 
-const CONFIG: ToastConfig = { snackbar: Snackbar };
+const CONFIG: ToastConfig = { snackbar: (toast) => <Snackbar {...toast} /> };
 
 export function ToastHost() {
   // A host that leaves with its sheet hands the toast to the one beneath.
   useEffect(() => presentToast, []);
-  return (
-    <Toast
-      config={CONFIG}
-      position="bottom"
-      bottomOffset={useTabBarBottom() + size.tabBar + space.md}
-    />
-  );
+  return <Toast config={CONFIG} position="bottom" bottomOffset={0} />;
 }
 
 function Snackbar({
@@ -28,9 +23,11 @@ function Snackbar({
   isVisible,
   hide,
 }: ToastConfigParams<{ action?: ToastAction }>) {
+  // A margin, because the library fixes its own offset when the toast appears.
+  const marginBottom = Math.max(useTabBarBottom() + size.tabBar, useFooter().height) + space.md;
   if (!isVisible) return null;
   return (
-    <View role="alert" aria-live="polite" style={styles.bar}>
+    <View role="alert" aria-live="polite" style={[styles.bar, { marginBottom }]}>
       <Text variant="secondary" color="page" style={styles.text}>
         {text1}
       </Text>
