@@ -107,22 +107,23 @@ test('a preview is heard within seconds and spends no start', async ({ newTravel
   expect((await call(getAllowance)).startsLeft).toBe(3);
 });
 
-test('a failed download blocks Start with a retry, and a reload resumes the tour', async ({
+test('a damaged download blocks Start with a retry, and a reload resumes the tour', async ({
   newTraveller,
 }) => {
   const traveller = await newTraveller();
   const { page, call } = traveller;
   const { choice, plan } = await suggestedDrive(traveller);
   await moveTo(page, decodePath(plan.legs[0]?.geometry ?? '')[0] ?? { lat: 0, lng: 0 });
-  await page.route('**/files/**', (route) =>
-    route.fulfill({ body: '<html>Join our Wi-Fi</html>' }),
+  // The right size, and the wrong bytes.
+  await page.route('**/files/**', async (route) =>
+    route.fulfill({ body: (await (await route.fetch()).body()).reverse() }),
   );
   const id = await openDraft(page, choice);
   await pressStart(page);
   await expect(page.getByText('could not be downloaded')).toBeVisible();
   expect((await call(getAllowance)).startsLeft).toBe(3);
 
-  await page.unroute('**/files/**');
+  await page.unrouteAll({ behavior: 'wait' });
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByText('You’re at')).toBeVisible();
   await page.goto('/app/tours');

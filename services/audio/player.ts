@@ -3,10 +3,11 @@ import { Platform } from 'react-native';
 
 // A browser rejects a play that is paused before it sounds, and expo-audio drops that promise.
 if (Platform.OS === 'web') {
-  addEventListener('unhandledrejection', (event) => {
-    if (event.reason instanceof DOMException && event.reason.name === 'AbortError')
-      event.preventDefault();
-  });
+  HTMLAudioElement.prototype.play = function playUnlessPaused() {
+    return HTMLMediaElement.prototype.play.call(this).catch((error: DOMException) => {
+      if (error.name !== 'AbortError') throw error;
+    });
+  };
 }
 
 /** Not a hook's player, which would be released with its screen. */

@@ -1,10 +1,11 @@
+import { md5 } from '@noble/hashes/legacy.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 import axios from 'axios';
 
 import { serverUrl } from '@/services/api';
 import { keepFile } from '@/services/files';
 import type { AudioFile, Transfer } from '@/services/tourAudio/fetchVerified';
 
-/** Browsers offer no MD5, so here the size alone vouches for a file. */
 export async function fetchVerified(
   audio: AudioFile,
   name: string,
@@ -15,7 +16,8 @@ export async function fetchVerified(
     signal,
     onDownloadProgress: ({ loaded }) => onBytes(loaded),
   });
-  if (data.size !== audio.audioBytes) throw new Error(`${name} arrived damaged`);
+  const checksum = bytesToHex(md5(new Uint8Array(await data.arrayBuffer())));
+  if (checksum !== audio.audioMd5) throw new Error(`${name} arrived damaged`);
   const uri = URL.createObjectURL(data);
   await keepFile(uri, name).finally(() => URL.revokeObjectURL(uri));
 }
