@@ -11,16 +11,26 @@ import { journalWrite, removeSentPhotos } from '@/stores/journalWrites';
 import { useOutbox, writesOfKind } from '@/stores/outbox';
 import { onAccountLeft } from '@/stores/session';
 
-/** The journal with its unsent changes. Offline, the phone searches what it has already loaded. */
+/**
+ * The journal with its unsent changes. Offline, the phone searches the pages that it has saved;
+ * `searchedOnly` counts their entries when older ones are missing.
+ */
 export function useJournal(filter: JournalFilter) {
   const { isOnline } = useConnection();
   const writes = useUnsentWrites();
   const read = usePages(listEntries, { query: isOnline ? filter : {} }, { keepPrevious: true });
+  const searchesHere = !isOnline && Object.values(filter).some(Boolean);
+  const { hasMore, error, loadMore } = read;
+  useEffect(() => {
+    if (searchesHere && hasMore && !error) loadMore();
+  }, [searchesHere, hasMore, error, loadMore]);
+
   const loaded = isOnline
     ? read.data
     : read.data?.filter((entry) => matchesFilter(entry, entry.winery, filter));
-  const known = loaded ?? (read.error && writes.length > 0 ? [] : undefined);
-  return { ...read, data: known && afterWrites(known, writes, filter) };
+  const known = loaded ?? (error && writes.length > 0 ? [] : undefined);
+  const searchedOnly = searchesHere && hasMore ? read.data?.length : undefined;
+  return { ...read, data: known && afterWrites(known, writes, filter), searchedOnly };
 }
 
 export function useEntry(id: string) {

@@ -1,11 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as picker from 'expo-image-picker';
 
+import JournalTab from '@/app/(main)/(tabs)/journal';
 import EditorScreen from '@/app/(main)/journal/edit';
-import { deleteEntry, saveEntry, uploadPhoto } from '@/core/api/journal';
+import { getServerInfo } from '@/core/api/accounts';
+import { deleteEntry, listEntries, saveEntry, uploadPhoto } from '@/core/api/journal';
 import type { LocalEntry } from '@/core/journal/unsent';
 import { Refusal } from '@/core/refusal';
-import { getServerInfo } from '@/core/api/accounts';
 import { call } from '@/services/api';
 import { deleteFromJournal, removeSentPhotos, saveToJournal } from '@/stores/journalWrites';
 import { runOutbox, useOutbox } from '@/stores/outbox';
@@ -106,6 +107,28 @@ test('an entry that is refused outright stays on the phone until a correction go
   fakeServer.on(saveEntry, () => entry);
   await saveToJournal({ ...entry, note: 'Corrected' });
   await emptyOutbox();
+});
+
+test('offline, a search says how much of the journal it could reach', async () => {
+  const older = { ...entry, id: '0b0e6f0a-5d55-4a55-9d0c-6a8f1d1f7a02', wineName: 'Old Vines' };
+  fakeServer.on(listEntries, ({ query }) => {
+    if (query.get('cursor') === 'third') throw new Error('The signal is lost');
+    return query.has('cursor')
+      ? { items: [older], nextCursor: 'third' }
+      : { items: [entry], nextCursor: 'second' };
+  });
+  const firstRun = renderScreens({ index: JournalTab });
+  fireEvent(await screen.findByText('Quarry Block'), 'endReached');
+  await screen.findByText('Old Vines');
+  firstRun.unmount();
+
+  fakeServer.isReachable = false;
+  renderScreens({ index: JournalTab });
+  await screen.findByText('Quarry Block');
+  fireEvent.changeText(screen.getByLabelText('Search wines and notes'), 'vines');
+  await screen.findByText('You’re offline, so only your latest 2 wines were searched.');
+  expect(screen.getByText('Old Vines')).toBeOnTheScreen();
+  expect(screen.queryByText('Quarry Block')).toBeNull();
 });
 
 test.each([

@@ -7,6 +7,7 @@ export const journal = {
     action: 'Add your first wine',
   },
   noMatches: { message: 'Try other words, or fewer filters.', action: 'Clear search and filters' },
+  searchedOnly: 'You’re offline, so only your latest {{count}} wines were searched.',
   filters: {
     rating: 'Rating',
     regionId: 'Region',

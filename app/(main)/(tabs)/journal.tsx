@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { EntryCard } from '@/components/journal/EntryCard';
 import { JournalFilters } from '@/components/journal/JournalFilters';
 import { AddButton } from '@/components/ui/AddButton';
+import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { Loaded } from '@/components/ui/Loaded';
@@ -57,6 +58,14 @@ export default function JournalTab() {
             renderItem={({ item }) => <EntryCard entry={item} />}
             onEndReached={journal.loadMore}
             contentContainerStyle={styles.list}
+            ListHeaderComponent={
+              journal.searchedOnly ? (
+                <Banner
+                  tone="neutral"
+                  message={t('journal.searchedOnly', { count: journal.searchedOnly })}
+                />
+              ) : null
+            }
             ListEmptyComponent={
               <EmptyState
                 icon="search"
