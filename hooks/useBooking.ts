@@ -4,7 +4,7 @@ import { getBooking, listBookings } from '@/core/api/bookings';
 import { BOOKING_STATUSES } from '@/core/bookings/rules';
 import { SECOND_MS } from '@/core/time/zones';
 import { usePages, useRead } from '@/hooks/useApi';
-import { useNow } from '@/hooks/useNow';
+import { useServerNow } from '@/hooks/useNow';
 import { useConnection } from '@/stores/connection';
 
 /** The socket tells of a payment first; this covers one that is reconnecting after the card page. */
@@ -25,6 +25,6 @@ export function useBooking(id: string) {
   const data = prefersListed ? listed : read.data;
   if (awaitsPayment !== (data?.status === 'pendingPayment')) setAwaitsPayment(!awaitsPayment);
 
-  const now = new Date(useNow(awaitsPayment ? SECOND_MS : undefined)).toISOString();
+  const now = useServerNow(awaitsPayment ? SECOND_MS : undefined);
   return { data, error: read.error, refetch: read.refetch, now };
 }

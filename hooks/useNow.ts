@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { MINUTE_MS } from '@/core/time/zones';
+import { isoAfter, MINUTE_MS } from '@/core/time/zones';
+import { useServerClock } from '@/stores/serverClock';
 
 /** The time in milliseconds, renewed at this interval. */
 export function useNow(everyMs = MINUTE_MS): number {
@@ -10,4 +11,9 @@ export function useNow(everyMs = MINUTE_MS): number {
     return () => clearInterval(timer);
   }, [everyMs]);
   return now;
+}
+
+/** For deadlines that the server enforces, which a phone with a wrong clock would misjudge. */
+export function useServerNow(everyMs?: number): string {
+  return isoAfter(useNow(everyMs), useServerClock().aheadMs);
 }

@@ -6,6 +6,7 @@ let sessionToken: string | null = null;
 
 export const tokenRefused = createSignal();
 export const serverReachable = createSignal<boolean>();
+export const serverTimeHeard = createSignal<number>();
 
 /** Resolves with the endpoint's answer, or throws a `Refusal` or a `NoAnswer`. */
 export const call = createApiCall({
@@ -13,6 +14,7 @@ export const call = createApiCall({
   readToken: currentToken,
   onSignedOut: tokenRefused.emit,
   onReachable: serverReachable.emit,
+  onServerTime: serverTimeHeard.emit,
 });
 
 function currentToken(): string | null {

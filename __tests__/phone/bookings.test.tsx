@@ -24,7 +24,7 @@ const fromNow = (milliseconds: number) => isoAfter(Date.now(), milliseconds);
 const sentTo = (wanted: object) =>
   fakeServer.requests.filter(({ endpoint }) => endpoint === wanted).map(({ body }) => body);
 
-async function open(fields: Partial<Booking>) {
+async function open(fields: Partial<Booking>, serverAheadMs = 0) {
   const booking: Booking = {
     id,
     guidedTourId: id,
@@ -59,6 +59,7 @@ async function open(fields: Partial<Booking>) {
     ...fields,
   };
   fakeServer.reset();
+  fakeServer.clockAheadMs = serverAheadMs;
   fakeServer.on(listBookings, () => ({ items: [] }));
   for (const endpoint of [getBooking, cancelBooking, rateBooking])
     fakeServer.on(endpoint, () => booking);
@@ -87,6 +88,18 @@ test('a hold that has run out cannot be paid, whatever its status still says', a
   expect(screen.getByText('Hold ended')).toBeOnTheScreen();
   expect(screen.queryByText('Pay NZ$285')).toBeNull();
 });
+
+test.each([HOUR_MS, -HOUR_MS])(
+  'a hold counts down by the server’s clock, %i ms ahead',
+  async (aheadMs) => {
+    await open(
+      { status: 'pendingPayment', holdUntil: fromNow(aheadMs + 6.5 * MINUTE_MS) },
+      aheadMs,
+    );
+    expect(screen.getByText(/^[56]:\d\d$/)).toBeOnTheScreen();
+    expect(screen.getByText('Pay NZ$285')).toBeOnTheScreen();
+  },
+);
 
 test('cancelling inside 48 hours says that nothing comes back before it is done', async () => {
   await open({});

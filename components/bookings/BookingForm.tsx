@@ -20,7 +20,7 @@ import { amountFor } from '@/core/bookings/rules';
 import { bookableDepartures } from '@/core/marketplace/filters';
 import { formatMoney } from '@/core/marketplace/money';
 import { useWrite } from '@/hooks/useApi';
-import { useNow } from '@/hooks/useNow';
+import { useServerNow } from '@/hooks/useNow';
 import { formatMoment } from '@/i18n/formats';
 import { RETURN_TO } from '@/services/cardPage';
 
@@ -30,7 +30,7 @@ type BookingFormProps = { tour: GuidedTour; date?: string; partySize?: number };
 
 export function BookingForm({ tour, ...wanted }: BookingFormProps) {
   const { t } = useTranslation();
-  const now = new Date(useNow()).toISOString();
+  const now = useServerNow();
   const [partySize, setPartySize] = useState(
     Math.min(tour.capacity, wanted.partySize || USUAL_PARTY),
   );

@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { isRefundable, REFUND_NOTICE_HOURS, refundDeadline } from '@/core/bookings/rules';
-import { useNow } from '@/hooks/useNow';
+import { useServerNow } from '@/hooks/useNow';
 import { formatMoment } from '@/i18n/formats';
 
 export function RefundTerms({ startsAt, timeZone }: { startsAt: string; timeZone: string }) {
   const { t } = useTranslation();
-  if (!isRefundable(startsAt, new Date(useNow()).toISOString())) {
+  if (!isRefundable(startsAt, useServerNow())) {
     return (
       <Banner
         tone="gold"

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { GuidedTour } from '@/core/api/marketplace';
 import { bookableDepartures, type TourFilter } from '@/core/marketplace/filters';
 import { formatMoney } from '@/core/marketplace/money';
-import { useNow } from '@/hooks/useNow';
+import { useServerNow } from '@/hooks/useNow';
 import { dotted, formatDuration, formatNumber } from '@/i18n/formats';
 
 type GuidedTourCardProps = {
@@ -20,8 +20,8 @@ type GuidedTourCardProps = {
 
 export function GuidedTourCard({ tour, filter = {}, plain }: GuidedTourCardProps) {
   const { t } = useTranslation();
-  const now = useNow();
-  const [next] = bookableDepartures(tour, filter, new Date(now).toISOString());
+  const now = useServerNow();
+  const [next] = bookableDepartures(tour, filter, now);
   const facts = [
     formatDuration(tour.durationMin * 60),
     t('marketplace.stops', { count: tour.stopIds.length }),

@@ -17,7 +17,7 @@ import { listGuidedRegions, listGuidedTours } from '@/core/api/marketplace';
 import { passesFilter, type TourFilter } from '@/core/marketplace/filters';
 import { useRead } from '@/hooks/useApi';
 import { useCatalogue } from '@/hooks/useCatalogue';
-import { useNow } from '@/hooks/useNow';
+import { useServerNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useUser';
 import { useDraft } from '@/stores/draft';
 
@@ -87,7 +87,7 @@ export function GuidedToursHome() {
 
 function RegionListings({ regionId }: { regionId: string }) {
   const { t } = useTranslation();
-  const now = new Date(useNow()).toISOString();
+  const now = useServerNow();
   const [filter, setFilter] = useState<TourFilter>({});
   return (
     <Loaded inset read={useRead(listGuidedTours, { params: { id: regionId } })} height={220}>

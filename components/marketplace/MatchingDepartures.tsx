@@ -7,17 +7,16 @@ import { Section } from '@/components/ui/Section';
 import { listMatchingTours } from '@/core/api/marketplace';
 import { formatMoney } from '@/core/marketplace/money';
 import { useRead } from '@/hooks/useApi';
-import { useNow } from '@/hooks/useNow';
+import { useServerNow } from '@/hooks/useNow';
 
 /** Guided departures that visit these wineries. Nothing, when none does. */
 export function MatchingDepartures({ stopIds }: { stopIds: readonly string[] }) {
   const { t } = useTranslation();
-  const now = useNow();
+  const now = useServerNow();
   // Sorted, so that reordering the stops asks nothing new.
   const query = { stopIds: [...stopIds].sort().join(',') };
   const { data } = useRead(listMatchingTours, { query }, { enabled: stopIds.length > 0 });
-  const matches =
-    data?.items.filter(({ departure }) => Date.parse(departure.salesCloseAt) > now) ?? [];
+  const matches = data?.items.filter(({ departure }) => departure.salesCloseAt > now) ?? [];
   if (matches.length === 0) return null;
   return (
     <Section title={t('marketplace.matching.title')}>

@@ -19,7 +19,7 @@ import { atLeast, boxAround } from '@/core/maps/box';
 import { bookableDepartures } from '@/core/marketplace/filters';
 import { formatMoney } from '@/core/marketplace/money';
 import { useCatalogue } from '@/hooks/useCatalogue';
-import { useNow } from '@/hooks/useNow';
+import { useServerNow } from '@/hooks/useNow';
 import { formatDuration, formatNumber } from '@/i18n/formats';
 
 export function TourDetails({
@@ -31,7 +31,7 @@ export function TourDetails({
 }) {
   const { t } = useTranslation();
   const { operator, rating, included } = tour;
-  const onSale = bookableDepartures(tour, { partySize: 0 }, new Date(useNow()).toISOString());
+  const onSale = bookableDepartures(tour, { partySize: 0 }, useServerNow());
   return (
     <>
       <Column gap="md">

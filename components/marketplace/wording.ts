@@ -7,7 +7,7 @@ import { formatMoment } from '@/i18n/formats';
 export function describeStart(
   { date, startsAt }: Departure,
   timeZone: string,
-  now: number,
+  now: string,
 ): string {
   const today = localDate(now, timeZone);
   const time = formatMoment(startsAt, 'time', timeZone);

@@ -27,6 +27,8 @@ type ClientOptions = {
   /** The token that was sent is no longer accepted. */
   onSignedOut?: () => void;
   onReachable?: (reachable: boolean) => void;
+  /** The server's clock as it answered, to the second. */
+  onServerTime?: (at: number) => void;
 };
 
 export type ApiCall = <E extends Endpoint>(
@@ -41,6 +43,7 @@ export function createApiCall({
   timeoutMs = TIMEOUT_MS,
   onSignedOut,
   onReachable,
+  onServerTime,
 }: ClientOptions): ApiCall {
   return async (endpoint, ...[input]) => {
     const parts: RequestParts = input ?? {};
@@ -75,6 +78,8 @@ export function createApiCall({
     const isOurs = isJson || status >= 500 || (isFile && status < 300);
     onReachable?.(isOurs);
     if (!isOurs) throw new NoAnswer('offline');
+    // A file may come from a cache, with the date of its first answer.
+    if (!isFile && headers.date) onServerTime?.(Date.parse(String(headers.date)));
     if (status < 300) return data;
 
     const refusal = status < 500 && refusalAnswer.safeParse(isFile ? JSON.parse(data) : data).data;

@@ -11,6 +11,7 @@ const responders = new Map<Endpoint, Responder>();
 /** Stands in for the network below axios, so that the app's own client is what runs. */
 export const fakeServer = {
   isReachable: true,
+  clockAheadMs: 0,
   requests: [] as (FakeRequest & { endpoint: Endpoint })[],
   /** A responder may throw a `Refusal`. An endpoint with none behaves as unreachable. */
   on<E extends Endpoint>(
@@ -23,6 +24,7 @@ export const fakeServer = {
     responders.clear();
     fakeServer.requests.length = 0;
     fakeServer.isReachable = true;
+    fakeServer.clockAheadMs = 0;
   },
 };
 
@@ -43,7 +45,8 @@ axios.defaults.adapter = async (config: InternalAxiosRequestConfig) => {
     body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
   };
   fakeServer.requests.push({ ...request, endpoint });
-  const reply = { config, statusText: '', headers: { 'content-type': 'application/json' } };
+  const date = new Date(Date.now() + fakeServer.clockAheadMs).toUTCString();
+  const reply = { config, statusText: '', headers: { 'content-type': 'application/json', date } };
   try {
     return { ...reply, status: 200, data: await respond(request) };
   } catch (error) {

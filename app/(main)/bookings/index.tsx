@@ -15,12 +15,12 @@ import { bookingPath } from '@/core/bookings/links';
 import { endsAt, isHeld, isSold } from '@/core/bookings/rules';
 import { formatMoney } from '@/core/marketplace/money';
 import { usePages } from '@/hooks/useApi';
-import { useNow } from '@/hooks/useNow';
+import { useServerNow } from '@/hooks/useNow';
 import { formatMoment } from '@/i18n/formats';
 
 export default function BookingsScreen() {
   const { t } = useTranslation();
-  const now = new Date(useNow()).toISOString();
+  const now = useServerNow();
   const bookings = usePages(listBookings);
   const isComing = (booking: Booking) =>
     isHeld(booking, now) || (isSold(booking) && endsAt(booking) > now);
