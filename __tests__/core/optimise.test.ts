@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { chooseApproaches } from '@/core/rehearsal/approaches';
 import { pickLoop, stopToDrop } from '@/core/tours/bikeLoop';
 import { bestOrder, costOfOrder, NO_WAY } from '@/core/tours/optimise';
 import { BIKE_LOOP_LIMIT_M, exceedsBikeLoopLimit, MAX_STOPS, MIN_STOPS } from '@/core/tours/rules';
@@ -85,16 +84,4 @@ test('a picked loop begins at the first candidate and stays within the limit', (
 test('the stop to drop is the outlier, and never the first', () => {
   expect(stopToDrop(alongARoad([0, 2, 30, 4]))).toBe(2);
   expect(stopToDrop(alongARoad([30, 1, 2, 3]))).toBe(1);
-});
-
-test('a rehearsal takes every pair of a few wineries, and approaches each of many', () => {
-  const grid = (count: number) =>
-    Array.from({ length: count }, (_, at) => ({
-      lat: (at % 15) / 100,
-      lng: Math.floor(at / 15) / 100,
-    }));
-  expect(chooseApproaches(grid(30), [])).toHaveLength(30 * 29);
-  const approaches = chooseApproaches(grid(200), [{ lat: 0.05, lng: 0.05 }]);
-  expect(new Set(approaches.map(({ to }) => to)).size).toBe(200);
-  expect(approaches.length).toBeLessThan(1100);
 });

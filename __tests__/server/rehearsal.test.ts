@@ -5,7 +5,7 @@ import { rehearseRegion } from '@/core/api/rehearsalStaff';
 import { addRegion, addWinery } from './support/places';
 import { rehearseWhole } from './support/rehearseWhole';
 import { serverForFile } from './support/sharedServer';
-import { addClipAt, drawMap, place, uploadRoads } from './support/tinyMaps';
+import { addClipAt, drawMap, place, uploadRoads, type Point } from './support/tinyMaps';
 
 const server = await serverForFile();
 const { ctx } = server;
@@ -64,7 +64,48 @@ test('finds nothing in a well-told region, over several parts', async () => {
     const { id } = await addWinery(ctx, 'tidy', place([index / 2, 20]));
     await addClipAt(ctx, 'tidy', [index / 2, 20], { kind: 'arrival', wineryId: id, durationS: 15 });
   }
-  expect(await rehearseWhole(editor, 'tidy', 'bike')).toEqual({ findings: [], approachCount: 56 });
+  expect(await rehearseWhole(editor, 'tidy', 'bike')).toMatchObject({
+    findings: [],
+    approachCount: 56,
+  });
+});
+
+test('where approaches are a sample, only clips that no leg at all reaches are unreachable', async () => {
+  // Two outliers each have a slow lane to a crowded road. A bypass serves one trip: west to east.
+  const road = (...through: Point[]) => ({ through });
+  const lane = (eastKm: number) => ({
+    ...road([eastKm, 40], [eastKm, 44]),
+    tags: { highway: 'residential' },
+  });
+  const bypass = road([0, 44], [0.5, 41.5], [5.5, 41.5], [6, 44]);
+  await uploadRoads(
+    server,
+    'large.osm',
+    drawMap([
+      road([0, 40], [3, 40], [6, 40]),
+      road([3, 40], [3, 37]),
+      lane(0),
+      lane(6),
+      { ...bypass, tags: { oneway: 'yes' } },
+    ]),
+  );
+  await addRegion(ctx, { id: 'large' });
+  const crowd = Array.from({ length: 41 }, (_, index): Point => [1 + index / 10, 40]);
+  for (const [index, point] of [...crowd, [0, 43.9] as Point, [6, 43.9] as Point].entries())
+    await addWinery(ctx, 'large', { id: `large-${100 + index}`, ...place(point) });
+  await addClipAt(ctx, 'large', [3, 41.5], { id: 'on-the-bypass' });
+  await addClipAt(ctx, 'large', [3, 37.5], { id: 'on-a-dead-end' });
+  await addClipAt(ctx, 'large', [0, 38], { id: 'off-road' });
+
+  const { findings, parts } = await rehearseWhole(editor, 'large', 'drive');
+  const unreachable = findings.filter(({ kind }) => kind === 'unreachable');
+  expect(unreachable.map(({ clips }) => clips[0]?.id).sort()).toEqual([
+    'off-road',
+    'on-a-dead-end',
+  ]);
+  // The approaches missed the bypass, and the clip far from any road needed no search.
+  const sought = parts.flatMap(({ search }) => search?.clipCount ?? []);
+  expect([sought[0], sought.at(-1)]).toEqual([2, 1]);
 });
 
 test('a region that cannot be toured says so', async () => {

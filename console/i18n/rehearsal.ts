@@ -8,6 +8,10 @@ export const rehearsal = {
   again: 'Rehearse again',
   progress: 'Rehearsal progress',
   underWay: 'Travelled {{done}} of {{total}} approaches',
+  searching_one:
+    'One clip is not reached yet. Trying every other route: {{legsDone, number}} of {{legCount, number}}',
+  searching_other:
+    '{{count}} clips are not reached yet. Trying every other route: {{legsDone, number}} of {{legCount, number}}',
   summary: 'Travelled {{approaches}} approaches with {{clips}} clips',
   idle: 'Choose a region to rehearse',
   idleHelp: 'You will see stories that end late, collide or never play, and long silences.',
@@ -22,7 +26,7 @@ export const rehearsal = {
     silence: 'Long silence',
   },
   what: {
-    unreachable: 'No approach comes within its radius.',
+    unreachable: 'No route between two wineries comes within its radius.',
     late: 'Runs up to {{seconds}} s late.',
     colliding: 'Waits up to {{seconds}} s for “{{other}}”.',
     crowdedOut: 'Is missed while “{{other}}” plays.',

@@ -43,6 +43,10 @@ const part = listOf(finding).extend({
   reachedClipIds: z.array(z.string()),
   approachesDone: z.number(),
   approachCount: z.number(),
+  /** After the approaches: every other leg is being tried, for the clips that none of them reached. */
+  search: z
+    .object({ clipCount: z.number(), legsDone: z.number(), legCount: z.number() })
+    .optional(),
 });
 
 export type Finding = z.infer<typeof finding>;
@@ -59,7 +63,7 @@ export const rehearseRegion = endpoint({
     mode: z.enum(TOUR_MODES),
     cursor: z
       .string()
-      .regex(/^\d{1,7}$/, 'Pass the nextCursor of an earlier answer')
+      .regex(/^\d{1,9}\.[\da-f]{1,4000}$/, 'Pass the nextCursor of an earlier answer')
       .optional(),
   }),
   answer: part,

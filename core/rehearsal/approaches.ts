@@ -40,6 +40,19 @@ export function chooseApproaches<Winery extends Position>(
   return [...origins].flatMap(([to, froms]) => [...froms].map((from) => ({ from, to })));
 }
 
+export function pairCountOf(wineries: readonly unknown[]): number {
+  return wineries.length * (wineries.length - 1);
+}
+
+/** A stretch of the list of every ordered pair, in which each winery has a turn before any has a second. */
+export function pairsFrom<Winery>(wineries: readonly Winery[], skip: number, count: number) {
+  const size = wineries.length;
+  return Array.from({ length: Math.min(count, pairCountOf(wineries) - skip) }, (_, at) => {
+    const [round, turn] = [Math.floor((skip + at) / size), (skip + at) % size];
+    return { from: wineries[turn] as Winery, to: wineries[(turn + round + 1) % size] as Winery };
+  });
+}
+
 function sortedBy<Item>(items: Item[], valueOf: (item: Item) => number): Item[] {
   return items
     .map((item) => ({ item, value: valueOf(item) }))

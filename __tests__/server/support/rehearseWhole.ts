@@ -3,11 +3,18 @@ import { rehearseRegion, type RehearsalPart } from '@/core/api/rehearsalStaff';
 import { findingsOf } from '@/core/rehearsal/report';
 import type { TourMode } from '@/core/tours/rules';
 
-export async function rehearseWhole(editor: { call: ApiCall }, id: string, mode: TourMode) {
+export async function rehearseWhole(
+  editor: { call: ApiCall },
+  id: string,
+  mode: TourMode,
+  onPart: (part: RehearsalPart) => void = () => {},
+) {
   const parts: RehearsalPart[] = [];
   do {
     const query = { mode, cursor: parts.at(-1)?.nextCursor };
-    parts.push(await editor.call(rehearseRegion, { params: { id }, query }));
+    const part = await editor.call(rehearseRegion, { params: { id }, query });
+    parts.push(part);
+    onPart(part);
   } while (parts.at(-1)?.nextCursor);
-  return { findings: findingsOf(parts), approachCount: parts[0]?.approachCount };
+  return { parts, findings: findingsOf(parts), approachCount: parts[0]?.approachCount };
 }

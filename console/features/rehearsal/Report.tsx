@@ -19,11 +19,13 @@ export function Report({ take, attempt }: { take: Take; attempt: number }) {
   const { t } = useTranslation();
   const rehearsal = useRehearsal(take, attempt);
   const latest = rehearsal.data?.at(-1);
-  const { approachesDone: done = 0, approachCount: total = 0, clips = [] } = latest ?? {};
+  const { approachesDone: done = 0, approachCount: total = 0, clips = [], search } = latest ?? {};
+  const findings = findingsOf(rehearsal.data ?? []);
+
   return (
     <Loaded read={rehearsal}>
-      {(parts) =>
-        latest?.nextCursor ? (
+      {() =>
+        done < total ? (
           <Stack gap="xs">
             <Text>{t('rehearsal.underWay', { done, total })}</Text>
             <Progress
@@ -35,14 +37,33 @@ export function Report({ take, attempt }: { take: Take; attempt: number }) {
           </Stack>
         ) : (
           <Stack gap="sm">
-            <Text role="status">
-              {t('rehearsal.summary', { approaches: total, clips: clips.length })}
-            </Text>
-            <Findings regionId={take.regionId} findings={findingsOf(parts)} clips={clips} />
+            {search ? (
+              <Search {...search} />
+            ) : (
+              <Text role="status">
+                {t('rehearsal.summary', { approaches: total, clips: clips.length })}
+              </Text>
+            )}
+            {findings.length > 0 ? (
+              <Findings regionId={take.regionId} findings={findings} clips={clips} />
+            ) : (
+              !search && <Empty title={t('rehearsal.clean')} message={t('rehearsal.cleanHelp')} />
+            )}
           </Stack>
         )
       }
     </Loaded>
+  );
+}
+
+/** The findings so far can be read meanwhile, since this takes a while in a large region. */
+function Search({ clipCount, legsDone, legCount }: NonNullable<RehearsalPart['search']>) {
+  const { t } = useTranslation();
+  return (
+    <Stack gap="xs">
+      <Text>{t('rehearsal.searching', { count: clipCount, legsDone, legCount })}</Text>
+      <Progress value={(100 * legsDone) / legCount} aria-label={t('rehearsal.progress')} />
+    </Stack>
   );
 }
 
@@ -52,9 +73,6 @@ function Findings({ regionId, findings, clips }: FindingsProps) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState('all');
   const [chosenKey, setChosenKey] = useState<string>();
-  if (findings.length === 0)
-    return <Empty title={t('rehearsal.clean')} message={t('rehearsal.cleanHelp')} />;
-
   const ofKind = (kind: string) =>
     findings.filter((finding) => kind === 'all' || finding.kind === kind);
   const shown = ofKind(filter);

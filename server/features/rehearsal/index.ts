@@ -6,7 +6,7 @@ import { route } from '@/server/http/route';
 export const rehearsal: Feature = {
   routes: [
     route(rehearseRegion, (ctx, { params, query }) =>
-      rehearsePart(ctx, params.id, query.mode, Number(query.cursor ?? 0)),
+      rehearsePart(ctx, params.id, query.mode, query.cursor),
     ),
   ],
 };
