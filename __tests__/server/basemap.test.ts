@@ -5,6 +5,7 @@ import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 import { expect, test } from 'vitest';
 
+import { TILE_ZOOMS } from '@/core/api/basemap';
 import { getSuggestedTour, listRegions } from '@/core/api/catalogue';
 import { planTour } from '@/core/api/tours';
 import { isTourable } from '@/core/catalogue/featured';
@@ -47,6 +48,14 @@ test('roads and town names come from the road files', async () => {
   expect(names).toContain('Blenheim');
   expect(await layersAt('roads', 11, TASMAN_SEA)).toEqual({});
 });
+
+test.each(Object.entries(TILE_ZOOMS))(
+  'the %s set has a tile at every zoom that the map may ask for',
+  async (set, { minzoom, maxzoom }) => {
+    for (let z = minzoom; z <= maxzoom; z++)
+      expect(await layersAt(set, z, BLENHEIM)).not.toEqual({});
+  },
+);
 
 test.each(['coast/11/0/0', 'coast/2/4/0', 'roads/3/0/0', 'roads/9/-1/0', 'stars/1/0/0'])(
   'there is no tile %s',

@@ -6,7 +6,7 @@ import { endpoint } from '@/core/api/endpoint';
 export const TILE_ZOOMS = {
   coast: { minzoom: 0, maxzoom: 10 },
   scenery: { minzoom: 8, maxzoom: 13 },
-  roads: { minzoom: 8, maxzoom: 14 },
+  roads: { minzoom: 8, maxzoom: 13 },
 } as const;
 
 export type TileSet = keyof typeof TILE_ZOOMS;
