@@ -9,3 +9,12 @@ export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) =>
   }
   return groups;
 }
+
+/** Works a value out once for each object, and forgets it with the object. */
+export function weakMemo<Key extends object, Value>(derive: (key: Key) => Value) {
+  const values = new WeakMap<Key, Value>();
+  return (key: Key): Value => {
+    if (!values.has(key)) values.set(key, derive(key));
+    return values.get(key) as Value;
+  };
+}

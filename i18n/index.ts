@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { translationOptions } from '@/core/text/translation';
 import { en } from '@/i18n/en';
 
 declare module 'i18next' {
@@ -12,13 +13,7 @@ declare module 'i18next' {
 
 const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
-  lng: 'en',
-  resources: { en: { translation: en } },
-  initAsync: false,
-  // React renders text as text already.
-  interpolation: { escapeValue: false },
-});
+void i18n.use(initReactI18next).init(translationOptions(en));
 
 /** For code outside React. Components take theirs from `useTranslation`. */
 export const { t } = i18n;

@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 
+import { weakMemo } from '@/core/collections';
 import type { Courier } from '@/server/adapters/courier';
 import type { MediaStore } from '@/server/adapters/mediaStore';
 import type { Broadcasts } from '@/server/db/broadcast';
@@ -48,9 +49,5 @@ export type Context = {
 
 /** A value made once for each running server, such as a cache or a prepared statement. */
 export function perServer<Value>(create: (ctx: Context) => Value): (ctx: Context) => Value {
-  const values = new WeakMap<Context, Value>();
-  return (ctx) => {
-    if (!values.has(ctx)) values.set(ctx, create(ctx));
-    return values.get(ctx) as Value;
-  };
+  return weakMemo(create);
 }

@@ -9,6 +9,7 @@ import { rehearsal } from '@/console/i18n/rehearsal';
 import { roads } from '@/console/i18n/roads';
 import { shell } from '@/console/i18n/shell';
 import { vetting } from '@/console/i18n/vetting';
+import { translationOptions } from '@/core/text/translation';
 
 const en = { shell, editorial, roads, rehearsal, operator, vetting, concierge, members };
 
@@ -21,11 +22,6 @@ declare module 'i18next' {
 
 const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
-  lng: 'en',
-  resources: { en: { translation: en } },
-  initAsync: false,
-  interpolation: { escapeValue: false },
-});
+void i18n.use(initReactI18next).init(translationOptions(en));
 
 export const { t } = i18n;

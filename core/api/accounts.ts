@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { STAFF_ROLES } from '@/core/accounts/roles';
 import { endpoint } from '@/core/api/endpoint';
-import { countryCode, done, instant, listOf, timeZone } from '@/core/api/fields';
+import { countryCode, done, instant, listOf, requiredText, timeZone } from '@/core/api/fields';
 
 export const CODE_LENGTH = 6;
 
@@ -18,11 +18,7 @@ export const username = z
   .toLowerCase()
   .regex(/^[a-z0-9_]{3,24}$/, 'Use 3 to 24 letters, digits or underscores');
 
-export const displayName = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name')
-  .max(60, 'Use at most 60 characters');
+export const displayName = requiredText(60, 'Enter a name');
 
 export const userSchema = z.object({
   id: z.uuid(),

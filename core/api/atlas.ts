@@ -3,11 +3,9 @@ import { z } from 'zod';
 import { badgeSchema } from '@/core/api/badges';
 import { checkInSchema } from '@/core/api/checkIns';
 import { endpoint } from '@/core/api/endpoint';
-import { byCatalogueId, calendarDate, done, instant } from '@/core/api/fields';
+import { byCatalogueId, calendarDate, done, instant, position } from '@/core/api/fields';
 
 export const EXPORT_TYPES = { geojson: 'application/geo+json', csv: 'text/csv' } as const;
-
-const position = z.object({ lat: z.number(), lng: z.number() });
 
 const place = position.extend({
   id: z.string(),

@@ -2,12 +2,12 @@ import { z } from 'zod';
 
 import { badgeSchema } from '@/core/api/badges';
 import { endpoint } from '@/core/api/endpoint';
-import { byCatalogueId, catalogueId, listOf } from '@/core/api/fields';
+import { byCatalogueId, catalogueId, listOf, requiredText } from '@/core/api/fields';
 import { BADGE_RULES, BADGE_TIERS, REGIONAL_BADGE_RULES } from '@/core/badges/terms';
 
 export const badgeForm = z
   .object({
-    name: z.string().trim().min(1, 'Enter a name').max(40, 'Use at most 40 characters'),
+    name: requiredText(40, 'Enter a name'),
     ruleType: z.enum(BADGE_RULES),
     /** Wineries, regions, countries or completed regions, by `ruleType`. */
     threshold: z.number().int().min(1, 'Use 1 or more').max(10_000),
@@ -30,7 +30,6 @@ export const badgeForm = z
 
 const staffBadge = badgeSchema.extend({ retired: z.boolean() });
 
-export type BadgeForm = z.output<typeof badgeForm>;
 export type StaffBadge = z.infer<typeof staffBadge>;
 
 export const listStaffBadges = endpoint({

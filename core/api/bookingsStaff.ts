@@ -2,9 +2,17 @@ import { z } from 'zod';
 
 import { bookingSchema } from '@/core/api/bookings';
 import { endpoint } from '@/core/api/endpoint';
-import { byUuid, calendarDate, done, instant, listOf, pageQuery } from '@/core/api/fields';
+import {
+  byUuid,
+  calendarDate,
+  done,
+  instant,
+  listOf,
+  pageQuery,
+  requiredText,
+} from '@/core/api/fields';
 import { currency } from '@/core/api/marketplace';
-import { operatorDeparture, words } from '@/core/api/marketplaceStaff';
+import { operatorDeparture } from '@/core/api/marketplaceStaff';
 import { ATTENDANCES, REFUND_STATUSES } from '@/core/bookings/rules';
 
 /** Name and contact are null once the guest has closed the account. */
@@ -41,8 +49,8 @@ const troubledRefund = money.extend({
   guestContact: z.string().nullable(),
 });
 
-export const reasonForm = z.object({ note: words('Tell the guest why', 300) });
-export const settlementForm = z.object({ note: words('Say how it was paid back', 300) });
+export const reasonForm = z.object({ note: requiredText(300, 'Tell the guest why') });
+export const settlementForm = z.object({ note: requiredText(300, 'Say how it was paid back') });
 
 export type GuestBooking = z.infer<typeof guestBooking>;
 export type Manifest = z.infer<typeof manifest>;

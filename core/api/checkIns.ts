@@ -67,6 +67,5 @@ export const deleteCheckIn = endpoint({
   answer: done,
 });
 
-export type CheckIn = z.infer<typeof checkInSchema>;
 export type NewCheckIn = z.infer<typeof createCheckIn.body>;
 export type CheckInResult = z.infer<typeof createCheckIn.answer>;

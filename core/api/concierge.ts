@@ -1,7 +1,16 @@
 import { z } from 'zod';
 
 import { endpoint } from '@/core/api/endpoint';
-import { byUuid, calendarDate, catalogueId, instant, listOf, pageQuery } from '@/core/api/fields';
+import {
+  byUuid,
+  calendarDate,
+  catalogueId,
+  instant,
+  listOf,
+  pageQuery,
+  textUpTo,
+  wholeNumber,
+} from '@/core/api/fields';
 import { wineryLabel } from '@/core/api/journal';
 import {
   MAX_TASTING_PARTY,
@@ -12,18 +21,13 @@ import {
 
 export const MAX_MESSAGE_LENGTH = 2000;
 
-const PARTY = `A party is 1 to ${MAX_TASTING_PARTY} people`;
-
-export const messageText = z
-  .string()
-  .trim()
-  .max(MAX_MESSAGE_LENGTH, `Use at most ${MAX_MESSAGE_LENGTH} characters`);
+export const messageText = textUpTo(MAX_MESSAGE_LENGTH);
 
 export const requestFields = z.object({
   wineryId: z.string().min(1, 'Choose a winery').pipe(catalogueId),
   /** Today or later, at the winery. */
   date: calendarDate,
-  partySize: z.int(PARTY).min(1, PARTY).max(MAX_TASTING_PARTY, PARTY),
+  partySize: wholeNumber(1, MAX_TASTING_PARTY, `A party is 1 to ${MAX_TASTING_PARTY} people`),
   window: z.enum(TIME_WINDOWS),
   notes: messageText.default(''),
 });

@@ -1,7 +1,16 @@
 import { z } from 'zod';
 
 import { endpoint } from '@/core/api/endpoint';
-import { byCatalogueId, byUuid, catalogueId, done, listOf, pageQuery } from '@/core/api/fields';
+import {
+  byCatalogueId,
+  byUuid,
+  catalogueId,
+  done,
+  listOf,
+  pageQuery,
+  position,
+} from '@/core/api/fields';
+import { MEGABYTE } from '@/core/bytes';
 import {
   clipForm,
   episodeForm,
@@ -15,7 +24,6 @@ export const EDITORS = ['editor', 'administrator'] as const;
 export const RECORD_KINDS = ['regions', 'wineries', 'clips', 'episodes'] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
 
-export const MEGABYTE = 1024 * 1024;
 export const MAX_AUDIO_BYTES = 100 * MEGABYTE;
 
 export const RECORDS_PER_PAGE = 50;
@@ -123,7 +131,7 @@ export const listRegionChoices = endpoint({
   ),
 });
 
-const place = z.object({ id: z.string(), name: z.string(), lat: z.number(), lng: z.number() });
+const place = position.extend({ id: z.string(), name: z.string() });
 
 export const getRegionPlaces = endpoint({
   method: 'GET',

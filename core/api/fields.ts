@@ -10,8 +10,24 @@ export const calendarDate = z.iso
   .refine((date) => date >= '1900' && date < '3000', 'Use a year from 1900 to 2999');
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
+/** In an answer, where it needs no bounds. */
+export const position = z.object({ lat: z.number(), lng: z.number() });
 export const countryCode = z.string().regex(/^[A-Z]{2}$/, 'Use a two-letter country code');
 export const timeZone = z.string().max(64).refine(isTimeZone, 'Use an IANA time zone');
+
+export const chosenRegion = z.string('Choose a region').min(1, 'Choose a region').pipe(catalogueId);
+
+export function textUpTo(max: number) {
+  return z.string().trim().max(max, `Use at most ${max} characters`);
+}
+
+export function requiredText(max: number, ifEmpty = 'Fill this in') {
+  return textUpTo(max).min(1, ifEmpty);
+}
+
+export function wholeNumber(min: number, max: number, message = `Use ${min} to ${max}`) {
+  return z.int(message).min(min, message).max(max, message);
+}
 
 export const byUuid = z.object({ id: z.uuid() });
 export const byCatalogueId = z.object({ id: catalogueId });

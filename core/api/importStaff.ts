@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { EDITORS, fieldChange, MEGABYTE } from '@/core/api/editorialStaff';
+import { EDITORS, fieldChange } from '@/core/api/editorialStaff';
 import { endpoint } from '@/core/api/endpoint';
 import { catalogueId } from '@/core/api/fields';
+import { MEGABYTE } from '@/core/bytes';
 
 export const MAX_IMPORT_BYTES = 20 * MEGABYTE;
 export const MAX_UNZIPPED_BYTES = 100 * MEGABYTE;

@@ -1,23 +1,28 @@
 import { z } from 'zod';
 
 import { endpoint } from '@/core/api/endpoint';
-import { byUuid, catalogueId, done, instant, listOf, pageQuery } from '@/core/api/fields';
+import {
+  byUuid,
+  catalogueId,
+  done,
+  instant,
+  listOf,
+  pageQuery,
+  requiredText,
+  textUpTo,
+  wholeNumber,
+} from '@/core/api/fields';
 import { MAX_PHOTO_BYTES, MAX_RATING } from '@/core/journal/rules';
 
-const atMost = (length: number) =>
-  z.string().trim().max(length, `Use at most ${length} characters`);
-
-const A_YEAR = 'Enter a year, like 2021';
-const STARS = `Choose 1 to ${MAX_RATING} stars`;
 const photoKey = z.string().regex(/^[\w-]{1,60}\.jpg$/, 'Use the photoKey of an upload');
 
 /** What the traveller writes. */
 export const entryFields = z.object({
-  wineName: atMost(120).min(1, 'Enter the name of the wine'),
-  vintage: z.int(A_YEAR).min(1700, A_YEAR).max(2100, A_YEAR).nullable().default(null),
-  varietal: atMost(80).nullable().default(null),
-  note: atMost(4000).default(''),
-  rating: z.int(STARS).min(1, STARS).max(MAX_RATING, STARS),
+  wineName: requiredText(120, 'Enter the name of the wine'),
+  vintage: wholeNumber(1700, 2100, 'Enter a year, like 2021').nullable().default(null),
+  varietal: textUpTo(80).nullable().default(null),
+  note: textUpTo(4000).default(''),
+  rating: wholeNumber(1, MAX_RATING, `Choose 1 to ${MAX_RATING} stars`),
   wineryId: catalogueId.nullable().default(null),
   /** Left out, the user's `shareJournalByDefault` decides. */
   shared: z.boolean().optional(),

@@ -1,27 +1,32 @@
 import { z } from 'zod';
 
 import { endpoint } from '@/core/api/endpoint';
-import { byUuid, calendarDate, catalogueId, done, instant, listOf } from '@/core/api/fields';
+import {
+  byUuid,
+  calendarDate,
+  catalogueId,
+  chosenRegion,
+  done,
+  instant,
+  listOf,
+  requiredText,
+  wholeNumber,
+} from '@/core/api/fields';
 import { wineryLabel } from '@/core/api/journal';
 import { currency } from '@/core/api/marketplace';
+import { MEGABYTE } from '@/core/bytes';
 import { MINOR_PER_MAJOR } from '@/core/marketplace/money';
 import * as limits from '@/core/marketplace/rules';
 import { MAX_STOPS } from '@/core/tours/rules';
 
-const MAX_PHOTO_BYTES = 12 * 1024 * 1024;
+const MAX_TOUR_PHOTO_BYTES = 12 * MEGABYTE;
 
-export const words = (missing: string, max: number) =>
-  z.string().trim().min(1, missing).max(max, `Use at most ${max} characters`);
-
-const between = (min: number, max: number, message = `Use ${min} to ${max}`) =>
-  z.number(message).int(message).min(min, message).max(max, message);
-
-const capacity = between(1, limits.MAX_CAPACITY);
+const capacity = wholeNumber(1, limits.MAX_CAPACITY);
 
 export const operatorForm = z.object({
-  name: words('Enter your business name', 80),
-  regionId: z.string('Choose a region').min(1, 'Choose a region').pipe(catalogueId),
-  about: words('Tell travellers who you are', 1000),
+  name: requiredText(80, 'Enter your business name'),
+  regionId: chosenRegion,
+  about: requiredText(1000, 'Tell travellers who you are'),
   phone: z
     .string()
     .trim()
@@ -29,26 +34,26 @@ export const operatorForm = z.object({
 });
 
 export const listingForm = z.object({
-  title: words('Enter a title', 80),
-  description: words('Describe the day', 2000),
-  priceMinor: between(
+  title: requiredText(80, 'Enter a title'),
+  description: requiredText(2000, 'Describe the day'),
+  priceMinor: wholeNumber(
     limits.MIN_PRICE_MINOR,
     limits.MAX_PRICE_MINOR,
     `Use a price from ${limits.MIN_PRICE_MINOR / MINOR_PER_MAJOR} to ${limits.MAX_PRICE_MINOR / MINOR_PER_MAJOR}`,
   ),
   currency,
   capacity,
-  durationMin: between(30, 960),
+  durationMin: wholeNumber(30, 960),
   stopIds: z
     .array(catalogueId)
     .min(1, 'Choose at least one winery')
     .max(MAX_STOPS, `Choose at most ${MAX_STOPS} wineries`)
     .refine((ids) => new Set(ids).size === ids.length, 'Choose each winery once'),
-  meetingPoint: words('Say where guests meet you', 200),
-  included: z.array(words('Leave out empty lines', 80)).max(12, 'List at most 12 things'),
-  cutoffHours: between(limits.MIN_CUTOFF_HOURS, limits.MAX_CUTOFF_HOURS),
+  meetingPoint: requiredText(200, 'Say where guests meet you'),
+  included: z.array(requiredText(80, 'Leave out empty lines')).max(12, 'List at most 12 things'),
+  cutoffHours: wholeNumber(limits.MIN_CUTOFF_HOURS, limits.MAX_CUTOFF_HOURS),
   weekly: z
-    .array(z.object({ weekday: between(0, 6), time: z.iso.time({ precision: -1 }) }))
+    .array(z.object({ weekday: wholeNumber(0, 6), time: z.iso.time({ precision: -1 }) }))
     .max(28, 'Use at most 28 departures a week'),
   blackoutDates: z.array(calendarDate).max(366),
   published: z.boolean(),
@@ -138,7 +143,7 @@ export const uploadListingPhoto = endpoint({
   summary: "Replace a guided tour's photo",
   access: ['operator'],
   params: byUuid,
-  uploadMaxBytes: MAX_PHOTO_BYTES,
+  uploadMaxBytes: MAX_TOUR_PHOTO_BYTES,
   answer: listing,
 });
 
@@ -157,7 +162,7 @@ export const setDepartureSeats = endpoint({
   summary: "Set one departure's capacity, and the seats kept back for phone sales",
   access: ['operator'],
   params: byUuid,
-  body: z.object({ capacity, blockedSeats: between(0, limits.MAX_CAPACITY) }),
+  body: z.object({ capacity, blockedSeats: wholeNumber(0, limits.MAX_CAPACITY) }),
   answer: done,
 });
 

@@ -2,13 +2,11 @@ import { z } from 'zod';
 
 import { EDITORS } from '@/core/api/editorialStaff';
 import { endpoint } from '@/core/api/endpoint';
-import { byCatalogueId, listOf } from '@/core/api/fields';
+import { byCatalogueId, listOf, position } from '@/core/api/fields';
 import { CLIP_KINDS } from '@/core/catalogue/terms';
 import { TOUR_MODES } from '@/core/tours/rules';
 
 export const FINDING_KINDS = ['unreachable', 'late', 'colliding', 'silence'] as const;
-
-const position = z.object({ lat: z.number(), lng: z.number() });
 
 const finding = z.object({
   /** Equal for the same trouble met on different approaches. */

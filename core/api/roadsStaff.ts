@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { EDITORS, MEGABYTE } from '@/core/api/editorialStaff';
+import { EDITORS } from '@/core/api/editorialStaff';
 import { endpoint } from '@/core/api/endpoint';
 import { byUuid, done, instant, listOf } from '@/core/api/fields';
+import { MEGABYTE } from '@/core/bytes';
 
 export const ROAD_FILE_STATES = ['importing', 'ready', 'failed'] as const;
 export const ROAD_FILE_SUFFIXES = ['.pbf', '.osm'];

@@ -9,7 +9,7 @@ export type AtlasChange =
   | { type: 'delete'; id: string }
   | { type: 'save'; place: Place; saved: boolean };
 
-export type OwnAtlas = { visits: Visit[]; saved: Place[]; badges: Atlas['badges'] };
+type OwnAtlas = { visits: Visit[]; saved: Place[]; badges: Atlas['badges'] };
 
 export const EMPTY_ATLAS: Atlas = { checkIns: [], savedWineryIds: [], places: [], badges: [] };
 

@@ -1,6 +1,6 @@
 import { METRES_PER_DEGREE, type Position } from '@/core/geo/distance';
 
-export type HeatSpot = Position & {
+type HeatSpot = Position & {
   id: string;
   /** Up to 1, for the spot with most points. */
   heat: number;

@@ -23,7 +23,7 @@ type Door = Pick<Winery, 'id' | 'lat' | 'lng' | 'schedule' | 'routable'>;
 type Traveller = { visitedIds: ReadonlySet<string>; savedIds: ReadonlySet<string> };
 
 /** `startTime` is HH:mm at the first stop. It is unset where the trip can begin now. */
-export type NextTrip = { stopIds: string[]; day: string; startTime?: string };
+type NextTrip = { stopIds: string[]; day: string; startTime?: string };
 
 /**
  * A day's worth of a region's unvisited doors, close together, for the first time at which enough

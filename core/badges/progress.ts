@@ -2,7 +2,7 @@ import type { Badge } from '@/core/api/badges';
 
 type Place = { id: string; regionId: string; country: string };
 
-export type BadgeVisit = { place: Place; at: string };
+type BadgeVisit = { place: Place; at: string };
 
 /** The ids of the wineries that a region lists now. */
 export type ListedWineries = ReadonlyMap<string, ReadonlySet<string>>;

@@ -21,7 +21,7 @@ export const CANCEL_REASONS = [
 export const REFUND_STATUSES = ['due', 'pending', 'succeeded', 'failed', 'byHand'] as const;
 export const ATTENDANCES = ['arrived', 'noShow'] as const;
 
-export type BookingStatus = (typeof BOOKING_STATUSES)[number];
+type BookingStatus = (typeof BOOKING_STATUSES)[number];
 export type CancelReason = (typeof CANCEL_REASONS)[number];
 export type RefundStatus = (typeof REFUND_STATUSES)[number];
 export type Attendance = (typeof ATTENDANCES)[number];

@@ -15,7 +15,7 @@ export type DayHours = { open: [number, number][]; unsure: boolean };
  */
 export type Schedule = { firstDay: number; pattern: string; days: DayHours[] };
 
-export type OpenState = 'open' | 'closed' | 'unknown';
+type OpenState = 'open' | 'closed' | 'unknown';
 
 /** The instants are ISO strings, or null where nothing changes within a week. */
 export type Opening =

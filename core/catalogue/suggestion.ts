@@ -10,7 +10,7 @@ const SILENT_STOP_M = 15_000;
 const SHORTEST_LEG_M = 1000;
 const MAX_STARTS_TRIED = 25;
 
-export type Candidate = Position & { id: string; narrated: boolean };
+type Candidate = Position & { id: string; narrated: boolean };
 
 /** A short chain of stops with stories, each far enough from the last to hear one. */
 export function suggestStops(candidates: readonly Candidate[]): string[] {

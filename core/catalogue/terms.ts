@@ -4,7 +4,6 @@ export const PUBLICATION_STATES = ['draft', 'published', 'archived'] as const;
 export const DEFAULT_CHECK_IN_RADIUS_M = 150;
 
 export type ClipKind = (typeof CLIP_KINDS)[number];
-export type ClipTopic = (typeof CLIP_TOPICS)[number];
 export type PublicationState = (typeof PUBLICATION_STATES)[number];
 
 /** An exclusive region locks all its narration and podcasts, not only the member-only ones. */

@@ -13,7 +13,7 @@ const ROAD_M_PER_HOUR = 200_000;
 const FLIGHT_M_PER_HOUR = 1_000_000;
 
 export type CheckInFix = Position & { accuracyM: number };
-export type CellarDoor = Position & { id: string; checkInRadiusM: number };
+type CellarDoor = Position & { id: string; checkInRadiusM: number };
 
 type Sighting = Position & { at: string };
 

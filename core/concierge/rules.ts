@@ -9,7 +9,6 @@ export const TIME_WINDOWS = ['morning', 'midday', 'afternoon', 'anyTime'] as con
 export const SENDER_ROLES = ['user', 'agent'] as const;
 
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
-export type TimeWindow = (typeof TIME_WINDOWS)[number];
 export type SenderRole = (typeof SENDER_ROLES)[number];
 
 export const MAX_TASTING_PARTY = 20;

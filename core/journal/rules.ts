@@ -1,8 +1,9 @@
+import { MEGABYTE } from '@/core/bytes';
 import { foldText } from '@/core/text/fold';
 
 export const MAX_RATING = 5;
 export const RATINGS = Array.from({ length: MAX_RATING }, (_, index) => index + 1);
-export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+export const MAX_PHOTO_BYTES = 10 * MEGABYTE;
 
 const MAX_SEARCH_WORDS = 8;
 

@@ -7,7 +7,7 @@ export type WeeklyPattern = {
   blackoutDates: string[];
 };
 
-export function weekdayOf(date: string): number {
+function weekdayOf(date: string): number {
   return new Date(date).getUTCDay();
 }
 

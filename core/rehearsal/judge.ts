@@ -16,7 +16,7 @@ const SETTING_OFF_S = 20;
 const SILENCE_GRID = 0.04;
 
 type TitledClip = Clip & { title: string };
-export type Approach = Pick<Course, 'mode' | 'roads'> & {
+type Approach = Pick<Course, 'mode' | 'roads'> & {
   from: Stop;
   to: Stop;
   leg: Leg;

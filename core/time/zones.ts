@@ -79,3 +79,8 @@ export function monthAround(moment: Moment, timeZone: string): { start: Date; en
 export function isoAfter(moment: Moment, milliseconds: number): string {
   return new Date(new Date(moment).getTime() + milliseconds).toISOString();
 }
+
+/** For a time from a phone, whose clock may be far out. Answers in UTC, so that instants compare as text. */
+export function notAfter(limit: string, moment = limit): string {
+  return new Date(Math.max(0, Math.min(Date.parse(limit), Date.parse(moment)))).toISOString();
+}

@@ -1,7 +1,7 @@
 import { openingAt } from '@/core/catalogue/hours';
 import { planDay, type Day } from '@/core/tours/dayPlan';
 
-export type ClosingDoor = {
+type ClosingDoor = {
   stopId: string;
   closesAt: string | null;
   /** Going there next would still find it open. */

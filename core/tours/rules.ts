@@ -15,7 +15,7 @@ export const FREE_STARTS_PER_MONTH = 3;
 export const MAX_DRAFTS = 100;
 /** An active tour closes by itself this long after its start. */
 export const TOUR_LIFE_MS = DAY_MS;
-export const COMPLETED_SHARE_OF_LEGS = 0.8;
+const COMPLETED_SHARE_OF_LEGS = 0.8;
 export const DEFAULT_TRIGGER_RADIUS_M: Record<TourMode, number> = { drive: 400, bike: 150 };
 
 /** The `fromId` of the approach leg, which begins at the traveller and not at a stop. */

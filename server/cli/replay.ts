@@ -9,9 +9,9 @@ import { Refusal } from '@/core/refusal';
 import type { TourMode } from '@/core/tours/rules';
 import { readGpx } from '@/server/cli/gpx';
 
-export type ReplayOptions = { clips: string; mode: TourMode; json?: boolean };
+type ReplayOptions = { clips: string; mode: TourMode; json?: boolean };
 
-export type ReplayResult = {
+type ReplayResult = {
   plays: { clipId: string; startS: number; endS: number }[];
   missed: string[];
 };

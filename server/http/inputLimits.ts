@@ -1,7 +1,8 @@
+import { MEGABYTE } from '@/core/bytes';
 import { Refusal } from '@/core/refusal';
 
-export const MAX_BODY_BYTES = 1024 * 1024;
-export const MAX_NESTING = 12;
+export const MAX_BODY_BYTES = MEGABYTE;
+const MAX_NESTING = 12;
 
 /** Refuses what no schema should have to walk, and the one character that PostgreSQL cannot store. */
 export function checkShape(value: unknown, depth = 0): void {

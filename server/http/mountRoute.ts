@@ -3,12 +3,11 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { User } from '@/core/api/accounts';
 import type { Access } from '@/core/api/endpoint';
 import { refusalAnswer } from '@/core/api/fields';
+import { MEGABYTE } from '@/core/bytes';
 import { Refusal } from '@/core/refusal';
 import type { Context } from '@/server/context';
 import { bearerToken, userForToken } from '@/server/features/accounts/sessions';
 import type { Route, Upload } from '@/server/http/route';
-
-const MEGABYTE = 1024 * 1024;
 
 export function mountRoute(app: FastifyInstance, ctx: Context, { endpoint, handle }: Route): void {
   const { method, path, summary, access, params, query, body, answer, uploadMaxBytes } = endpoint;

@@ -21,7 +21,7 @@ type ConformanceOptions = {
   pay(checkoutUrl: string): unknown;
 };
 
-export type CheckResult = { name: string; problem?: string };
+type CheckResult = { name: string; problem?: string };
 
 /** Puts a processor through the protocol of docs/payments.md. It makes one payment and refunds it. */
 export async function* checkProcessor(

@@ -1,5 +1,5 @@
 import { t } from '@/console/i18n';
-import { MEGABYTE } from '@/core/api/editorialStaff';
+import { MEGABYTE } from '@/core/bytes';
 import { Refusal } from '@/core/refusal';
 
 /** Refuses a large file here, sparing the upload that the server would cut off. */

@@ -1,15 +1,4 @@
-import {
-  Alert,
-  Anchor,
-  Button,
-  Card,
-  Checkbox,
-  Group,
-  List,
-  Stack,
-  Table,
-  Text,
-} from '@mantine/core';
+import { Alert, Anchor, Button, Card, Checkbox, Group, Stack, Table } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useParams } from 'react-router';
@@ -17,15 +6,13 @@ import { Link, useParams } from 'react-router';
 import { call, useRead, useWrite } from '@/console/api';
 import { EditDrawer } from '@/console/components/form/EditDrawer';
 import { NumberField } from '@/console/components/form/fields';
-import { NoteDialog } from '@/console/components/form/NoteDialog';
 import { Loaded } from '@/console/components/Loaded';
 import { Empty, Page } from '@/console/components/Page';
 import { BookingStatus, Guest, TurnAwayButton } from '@/console/features/operator/bookingParts';
-import { field, moneyText, partyText, timeThere } from '@/console/features/operator/formats';
+import { CancelDialog } from '@/console/features/operator/CancelDialog';
+import { field, timeThere } from '@/console/features/operator/formats';
 import {
-  cancelDeparture,
   getManifest,
-  reasonForm,
   setAttendance,
   type GuestBooking,
   type Manifest,
@@ -169,36 +156,5 @@ function GuestTable({ guests }: { guests: GuestBooking[] }) {
         ))}
       </Table.Tbody>
     </Table>
-  );
-}
-
-function CancelDialog({ departure, guests, takings, onClose }: Manifest & { onClose: () => void }) {
-  const { t } = useTranslation();
-  const hasGuests = guests.length > 0;
-  return (
-    <NoteDialog
-      title={t('operator.manifest.cancel')}
-      label={t('operator.fields.note')}
-      action={t(`operator.manifest.${hasGuests ? 'cancelAndRefund' : 'cancel'}`)}
-      schema={reasonForm}
-      onSend={(body) => call(cancelDeparture, { params: { id: departure.id }, body })}
-      onClose={onClose}
-    >
-      <Text>{t(`operator.manifest.${hasGuests ? 'cancelPreview' : 'nobody'}`)}</Text>
-      {hasGuests && (
-        <>
-          <List size="sm">
-            {guests.map((booking) => (
-              <List.Item key={booking.id}>
-                {partyText(booking)} · {moneyText(booking)}
-              </List.Item>
-            ))}
-          </List>
-          <Text fw={700}>
-            {t('operator.manifest.total', { amounts: takings.map(moneyText).join(' + ') })}
-          </Text>
-        </>
-      )}
-    </NoteDialog>
   );
 }

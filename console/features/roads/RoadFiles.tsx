@@ -15,8 +15,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useWrite } from '@/console/api';
 import { Empty } from '@/console/components/Page';
-import { MEGABYTE } from '@/core/api/editorialStaff';
 import { removeRoadFile, type RoadFile } from '@/core/api/roadsStaff';
+import { MEGABYTE } from '@/core/bytes';
 
 const STATUS_ORDER: RoadFile['status'][] = ['importing', 'failed', 'ready', 'displaced'];
 const megabytes = new Intl.NumberFormat(undefined, {

@@ -8,13 +8,13 @@ import { Loaded } from '@/console/components/Loaded';
 import { Page } from '@/console/components/Page';
 import { RoadFiles } from '@/console/features/roads/RoadFiles';
 import { Unreached } from '@/console/features/roads/Unreached';
-import { MEGABYTE } from '@/core/api/editorialStaff';
 import {
   listRoadFiles,
   MAX_ROAD_FILE_BYTES,
   ROAD_FILE_SUFFIXES,
   uploadRoadFile,
 } from '@/core/api/roadsStaff';
+import { MEGABYTE } from '@/core/bytes';
 
 const POLL_MS = 1500;
 const limit = MAX_ROAD_FILE_BYTES / MEGABYTE;

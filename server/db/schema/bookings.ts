@@ -12,8 +12,8 @@ import { users } from '@/server/db/schema/accounts';
 import {
   currencyCode,
   departures,
-  guidedTours,
-  operators,
+  guidedTourId,
+  operatorId,
   tourTerms,
 } from '@/server/db/schema/marketplace';
 
@@ -23,12 +23,8 @@ export const bookings = pgTable(
     id: uuid().primaryKey(),
     /** Money records outlive their user, with no name. */
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
-    operatorId: uuid()
-      .notNull()
-      .references(() => operators.id),
-    guidedTourId: uuid()
-      .notNull()
-      .references(() => guidedTours.id),
+    operatorId: operatorId(),
+    guidedTourId: guidedTourId(),
     departureId: uuid()
       .notNull()
       .references(() => departures.id),
@@ -113,9 +109,7 @@ export const moneyEntries = pgTable(
   {
     id: integer().primaryKey().generatedAlwaysAsIdentity(),
     bookingId: bookingId(),
-    operatorId: uuid()
-      .notNull()
-      .references(() => operators.id),
+    operatorId: operatorId(),
     kind: text({ enum: ['payment', 'refund', 'refundReturned', 'refundByHand'] }).notNull(),
     amountMinor: integer().notNull(),
     currency: currencyCode(),

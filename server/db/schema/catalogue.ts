@@ -58,13 +58,16 @@ export const regions = pgTable(
   (table) => [index().on(table.revision)],
 );
 
+export const regionId = () =>
+  text()
+    .notNull()
+    .references(() => regions.id);
+
 export const wineries = pgTable(
   'wineries',
   {
     ...published(),
-    regionId: text()
-      .notNull()
-      .references(() => regions.id),
+    regionId: regionId(),
     name: text().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
@@ -77,14 +80,17 @@ export const wineries = pgTable(
   (table) => [index().on(table.regionId), index().on(table.revision)],
 );
 
+export const wineryId = () =>
+  text()
+    .notNull()
+    .references(() => wineries.id);
+
 export const clips = pgTable(
   'clips',
   {
     ...published(),
     ...audio(),
-    regionId: text()
-      .notNull()
-      .references(() => regions.id),
+    regionId: regionId(),
     wineryId: text().references(() => wineries.id),
     kind: text({ enum: CLIP_KINDS }).notNull(),
     topic: text({ enum: CLIP_TOPICS }).notNull(),

@@ -6,19 +6,13 @@ import {
   index,
   pgTable,
   primaryKey,
-  text,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 
 import { instant } from '@/server/db/columns';
 import { ownerId } from '@/server/db/schema/accounts';
-import { wineries } from '@/server/db/schema/catalogue';
-
-const wineryId = () =>
-  text()
-    .notNull()
-    .references(() => wineries.id);
+import { wineryId } from '@/server/db/schema/catalogue';
 
 export const checkIns = pgTable(
   'check_ins',

@@ -3,16 +3,14 @@ import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/
 import { REQUEST_STATUSES, SENDER_ROLES, TIME_WINDOWS } from '@/core/concierge/rules';
 import { instant } from '@/server/db/columns';
 import { ownerId, users } from '@/server/db/schema/accounts';
-import { wineries } from '@/server/db/schema/catalogue';
+import { wineryId } from '@/server/db/schema/catalogue';
 
 export const conciergeRequests = pgTable(
   'concierge_requests',
   {
     id: uuid().primaryKey(),
     userId: ownerId(),
-    wineryId: text()
-      .notNull()
-      .references(() => wineries.id),
+    wineryId: wineryId(),
     date: date().notNull(),
     partySize: integer().notNull(),
     window: text({ enum: TIME_WINDOWS }).notNull(),

@@ -14,7 +14,7 @@ import { CURRENCIES } from '@/core/marketplace/money';
 import type { WeeklyPattern } from '@/core/marketplace/schedule';
 import { instant } from '@/server/db/columns';
 import { users } from '@/server/db/schema/accounts';
-import { regions } from '@/server/db/schema/catalogue';
+import { regionId } from '@/server/db/schema/catalogue';
 
 export const currencyCode = () => text({ enum: CURRENCIES }).notNull();
 
@@ -37,9 +37,7 @@ export const operators = pgTable(
     userId: uuid()
       .unique('operators_user_id_unique')
       .references(() => users.id, { onDelete: 'set null' }),
-    regionId: text()
-      .notNull()
-      .references(() => regions.id),
+    regionId: regionId(),
     name: text().notNull(),
     about: text().notNull(),
     phone: text().notNull(),
@@ -48,13 +46,16 @@ export const operators = pgTable(
   (table) => [index().on(table.regionId)],
 );
 
+export const operatorId = () =>
+  uuid()
+    .notNull()
+    .references(() => operators.id);
+
 export const guidedTours = pgTable(
   'guided_tours',
   {
     id: uuid().primaryKey(),
-    operatorId: uuid()
-      .notNull()
-      .references(() => operators.id),
+    operatorId: operatorId(),
     ...tourTerms(),
     description: text().notNull(),
     capacity: integer().notNull(),
@@ -71,13 +72,16 @@ export const guidedTours = pgTable(
   (table) => [index().on(table.operatorId)],
 );
 
+export const guidedTourId = () =>
+  uuid()
+    .notNull()
+    .references(() => guidedTours.id);
+
 export const departures = pgTable(
   'departures',
   {
     id: uuid().primaryKey().defaultRandom(),
-    guidedTourId: uuid()
-      .notNull()
-      .references(() => guidedTours.id),
+    guidedTourId: guidedTourId(),
     date: date().notNull(),
     startsAt: instant().notNull(),
     capacity: integer().notNull(),

@@ -3,7 +3,7 @@ import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { PROBLEM_KINDS } from '@/core/catalogue/problems';
 import { instant } from '@/server/db/columns';
 import { ownerId } from '@/server/db/schema/accounts';
-import { wineries } from '@/server/db/schema/catalogue';
+import { wineryId } from '@/server/db/schema/catalogue';
 
 /** What travellers tell the editors about a winery. */
 export const problemReports = pgTable(
@@ -11,9 +11,7 @@ export const problemReports = pgTable(
   {
     id: uuid().primaryKey(),
     userId: ownerId(),
-    wineryId: text()
-      .notNull()
-      .references(() => wineries.id),
+    wineryId: wineryId(),
     kind: text({ enum: PROBLEM_KINDS }).notNull(),
     note: text().notNull(),
     createdAt: instant().notNull(),

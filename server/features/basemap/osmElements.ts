@@ -8,8 +8,8 @@ import { createOSMStream, OSMTransform } from 'osm-pbf-parser-node';
 import type { Box } from '@/core/maps/box';
 
 export type Tags = Record<string, string | undefined>;
-export type Member = { type: string; ref: number; role: string };
-export type OsmElement =
+type Member = { type: string; ref: number; role: string };
+type OsmElement =
   | { type: 'node'; id: number; tags?: Tags; lat: number; lon: number }
   | { type: 'way'; id: number; tags?: Tags; refs: number[] }
   | { type: 'relation'; id: number; tags?: Tags; members: Member[] };

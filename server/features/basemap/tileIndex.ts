@@ -16,7 +16,7 @@ export function indexLayers(layers: Record<string, Feature[]>, maxZoom: number) 
     indexes.map(({ name, index }) => ({ name, features: index.getTile(z, x, y)?.features ?? [] }));
 }
 
-export type TileLayers = ReturnType<ReturnType<typeof indexLayers>>;
+type TileLayers = ReturnType<ReturnType<typeof indexLayers>>;
 
 /** Layers of the same name are joined. */
 export function encodeTile(parts: TileLayers): Uint8Array {

@@ -80,7 +80,7 @@ export async function recordMoney(
 }
 
 /** The processor is called after the commit, by the reconciling job, so a crash loses nothing. */
-export async function askProcessorSoon(locked: Locked, booking: BookingRow): Promise<void> {
+async function askProcessorSoon(locked: Locked, booking: BookingRow): Promise<void> {
   await update(locked, booking, { checkAt: locked.ctx.now() });
   await broadcast(locked.tx, processorWorkDue, null);
 }

@@ -1,19 +1,16 @@
 import { and, eq, gt, ne } from 'drizzle-orm';
 
-import { amountFor, HOLD_MINUTES, isHeld, MAX_DEPARTURES_HELD } from '@/core/bookings/rules';
+import { amountFor, HOLD_MINUTES, MAX_DEPARTURES_HELD } from '@/core/bookings/rules';
 import { salesCloseAt } from '@/core/marketplace/schedule';
 import { found, Refusal } from '@/core/refusal';
 import { isoAfter, MINUTE_MS } from '@/core/time/zones';
 import type { Context } from '@/server/context';
 import { lockUntilCommit, type Db } from '@/server/db/database';
-import { bookings, type BookingRow } from '@/server/db/schema/bookings';
+import { bookings } from '@/server/db/schema/bookings';
 import { departures, guidedTours, operators } from '@/server/db/schema/marketplace';
-import { describeBooking } from '@/server/features/bookings/letters';
-import { CHECK_AGAIN_MS } from '@/server/features/bookings/reconcile';
 import { countSeats, lockDepartures, seatsLeft } from '@/server/features/bookings/seats';
 import { readCatalogue } from '@/server/features/catalogue/snapshot';
 import { isOnMarket, sellingRegion } from '@/server/features/marketplace/offers';
-import { processorFor } from '@/server/payments/processors';
 
 type HoldRequest = { id: string; departureId: string; partySize: number };
 
@@ -99,39 +96,4 @@ async function checkHoldLimit(tx: Db, userId: string, departureId: string, now: 
     const message = `You are holding seats on ${others.length} departures. Pay for one, or give it up, first`;
     throw new Refusal(409, 'tooManyHolds', message);
   }
-}
-
-/**
- * The card page for a live hold. Its address is handed out only once the payment's id is stored,
- * so no money can arrive that the reconciling job would not find.
- */
-export async function openCardPage(
-  ctx: Context,
-  booking: BookingRow,
-  returnUrl: string,
-): Promise<string> {
-  const { id, country, amountMinor, currency, holdUntil } = booking;
-  if (!isHeld(booking, ctx.now())) {
-    throw new Refusal(409, 'notHeld', 'These seats are no longer waiting for a payment');
-  }
-  const payment = await processorFor(ctx, country)
-    ?.openCheckout({
-      reference: id,
-      amountMinor,
-      currency,
-      description: describeBooking(booking),
-      expiresAt: holdUntil,
-      returnUrl,
-      eventsUrl: `${ctx.settings.publicUrl}/payments/${country}/events`,
-    })
-    .catch((error: unknown) => ctx.log.warn({ err: error, bookingId: id }, 'checkout not opened'));
-  if (!payment) {
-    const message = 'Card payments are not answering. Your seats are held: try again in a moment';
-    throw new Refusal(424, 'processorDown', message);
-  }
-  await ctx.db
-    .update(bookings)
-    .set({ paymentRef: payment.id, checkAt: isoAfter(ctx.now(), CHECK_AGAIN_MS) })
-    .where(and(eq(bookings.id, id), eq(bookings.paymentRef, '')));
-  return payment.checkoutUrl;
 }

@@ -1,18 +1,16 @@
-import type { FastifyRequest } from 'fastify';
-
 import * as api from '@/core/api/bookings';
 import { APP_SCHEME, bookingPath } from '@/core/bookings/links';
 import { found, isRefusal, Refusal } from '@/core/refusal';
-import type { Context } from '@/server/context';
 import type { Feature } from '@/server/feature';
 import { processorWorkDue } from '@/server/features/bookings/changes';
+import { openCardPage, returnUrlFor } from '@/server/features/bookings/checkout';
 import {
   calendarFile,
   cancelOwnBooking,
   rateTour,
   refundOnCancelling,
 } from '@/server/features/bookings/guests';
-import { holdSeats, openCardPage } from '@/server/features/bookings/holds';
+import { holdSeats } from '@/server/features/bookings/holds';
 import { applyEvent } from '@/server/features/bookings/paymentEvents';
 import { readBooking, readBookings } from '@/server/features/bookings/queries';
 import { reconcileBookings } from '@/server/features/bookings/reconcile';
@@ -35,7 +33,7 @@ export const bookings: Feature = {
       const checkoutUrl = await openCardPage(
         ctx,
         await readBooking(ctx, user.id, body.id),
-        returnUrl(ctx, request, body.returnTo, body.id),
+        returnUrlFor(ctx, request, body.returnTo, body.id),
       ).catch((error: unknown) => (isRefusal(error) ? undefined : Promise.reject(error)));
       return { ...(await readBooking(ctx, user.id, body.id)), checkoutUrl };
     }),
@@ -45,7 +43,7 @@ export const bookings: Feature = {
       checkoutUrl: await openCardPage(
         ctx,
         await readBooking(ctx, user.id, params.id),
-        returnUrl(ctx, request, body.returnTo, params.id),
+        returnUrlFor(ctx, request, body.returnTo, params.id),
       ),
     })),
     route(api.returnFromCheckout, (_, { params, reply }) =>
@@ -88,14 +86,3 @@ export const bookings: Feature = {
   },
   stop: stopProcessors,
 };
-
-/** The demo answers under several names, and a browser is signed in only under the one it used. */
-function returnUrl(
-  { settings }: Context,
-  { protocol, host }: FastifyRequest,
-  returnTo: api.ReturnTo,
-  id: string,
-): string {
-  const origin = settings.mode === 'demo' ? `${protocol}://${host}` : settings.publicUrl;
-  return origin + (returnTo === 'web' ? `/app${bookingPath(id)}` : `/payments/return/${id}`);
-}

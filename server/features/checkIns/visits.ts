@@ -6,16 +6,15 @@ import { found } from '@/core/refusal';
 import type { Db } from '@/server/db/database';
 import { preparedQuery } from '@/server/db/prepared';
 import { checkIns, type CheckInRow } from '@/server/db/schema/checkIns';
+import { releasedWinery } from '@/server/features/catalogue/listing';
 import type { Catalogue } from '@/server/features/catalogue/snapshot';
 
 export type Visit = CheckInRow & { place: Place };
 
 /** A winery that can be visited. Archived ones count: a check-in may have been waiting offline. */
 export function findCellarDoor(catalogue: Catalogue, wineryId: string) {
-  const winery = catalogue.wineries.get(wineryId);
-  const region = winery && catalogue.regions.get(winery.regionId);
-  const isKnown = winery && region && winery.status !== 'draft' && region.status !== 'draft';
-  return found(isKnown ? { ...winery, timeZone: region.timeZone } : undefined, 'Winery');
+  const winery = releasedWinery(catalogue, wineryId);
+  return { ...winery, timeZone: found(catalogue.regions.get(winery.regionId), 'Winery').timeZone };
 }
 
 /** Undefined only in the moment before this process hears of a new winery. */

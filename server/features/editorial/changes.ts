@@ -2,7 +2,6 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { FieldChange, RecordKind } from '@/core/api/editorialStaff';
 import { polygonsOf, type Outline } from '@/core/maps/box';
-import { foldText } from '@/core/text/fold';
 import type { ClipRow, EpisodeRow, RegionRow, WineryRow } from '@/server/db/schema/catalogue';
 import type { Catalogue } from '@/server/features/catalogue/snapshot';
 
@@ -25,7 +24,6 @@ export type Change<Kind extends RecordKind = RecordKind> = {
 /** The database gives the real revision. */
 export const UNSAVED = { revision: 0 };
 
-const MAX_SLUG_LENGTH = 100;
 const MAX_SHOWN_LENGTH = 300;
 const UNREPORTED = new Set(['revision', 'audioBytes', 'audioMd5']);
 
@@ -69,28 +67,4 @@ export function asIfSaved(catalogue: Catalogue, kind: RecordKind, changes: Chang
   const records = new Map<string, AnyRow>(catalogue[kind]);
   for (const { record } of changes) records.set(record.id, record);
   return { ...catalogue, [kind]: records };
-}
-
-/** A readable id, such as `nz-hawkes-bay`. */
-export function slugOf(...parts: string[]): string {
-  return foldText(parts.join(' '))
-    .replace(/['’]/g, '')
-    .replace(/[^a-z0-9]+/g, '-')
-    .slice(0, MAX_SLUG_LENGTH)
-    .replace(/^-|-$/g, '');
-}
-
-/** Hands out ids that nothing has yet: namesakes get `-2`, `-3` and so on. */
-export function idMaker(taken: Iterable<string>): (...parts: string[]) => string {
-  const used = new Set(taken);
-  const lastNumber = new Map<string, number>();
-  return (...parts) => {
-    const slug = slugOf(...parts) || 'untitled';
-    let number = lastNumber.get(slug) ?? 1;
-    let id = slug;
-    while (used.has(id)) id = `${slug}-${++number}`;
-    lastNumber.set(slug, number);
-    used.add(id);
-    return id;
-  };
 }

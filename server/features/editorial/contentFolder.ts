@@ -23,7 +23,7 @@ const NARRATION_FOLDER = 'narration';
 
 export type FilePlan = Plan & { file: string; holds: 'regions' | 'wineries' | 'narration' };
 export type FolderPlan = { files: FilePlan[]; changes: Plan['changes'] };
-export type ContentFolder = Awaited<ReturnType<typeof readContentFolder>>;
+type ContentFolder = Awaited<ReturnType<typeof readContentFolder>>;
 
 export async function readImportFile(path: string): Promise<Buffer> {
   checkImportSize((await stat(path)).size);

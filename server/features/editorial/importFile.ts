@@ -25,7 +25,7 @@ import type { Upload } from '@/server/http/route';
 
 const MAX_EXAMPLE_LENGTH = 60;
 
-export type ImportSource = {
+type ImportSource = {
   sheet: Sheet;
   holds: ImportReport['holds'];
   mapping: ColumnMapping;

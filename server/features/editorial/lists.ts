@@ -4,6 +4,7 @@ import {
   type RecordKind,
   type RecordLine,
 } from '@/core/api/editorialStaff';
+import { weakMemo } from '@/core/collections';
 import { foldText } from '@/core/text/fold';
 import { perCatalogue, type Catalogue } from '@/server/features/catalogue/snapshot';
 import { titleOf, type AnyRow, type Rows } from '@/server/features/editorial/changes';
@@ -48,24 +49,19 @@ const DETAILS: {
 const regionIdOf = (row: AnyRow) => ('regionId' in row ? row.regionId : row.id);
 
 /** Sorted once for each version of a table, so a keystroke costs one pass over it. */
-const sortedTables = new WeakMap<object, { row: AnyRow; folded: string }[]>();
+const sortedByTitle = weakMemo((table: ReadonlyMap<string, AnyRow>) =>
+  [...table.values()]
+    .map((row) => ({ row, folded: foldText(titleOf(row)) }))
+    .sort((a, b) => ((a.folded === b.folded ? a.row.id < b.row.id : a.folded < b.folded) ? -1 : 1)),
+);
 
 export function matchingRecords<Kind extends RecordKind>(
   catalogue: Catalogue,
   kind: Kind,
   { q = '', regionId, status }: RecordFilter,
 ): Rows[Kind][] {
-  const table: ReadonlyMap<string, AnyRow> = catalogue[kind];
-  const sorted =
-    sortedTables.get(table) ??
-    [...table.values()]
-      .map((row) => ({ row, folded: foldText(titleOf(row)) }))
-      .sort((a, b) =>
-        (a.folded === b.folded ? a.row.id < b.row.id : a.folded < b.folded) ? -1 : 1,
-      );
-  sortedTables.set(table, sorted);
   const words = foldText(q).split(/\s+/);
-  return sorted
+  return sortedByTitle(catalogue[kind])
     .filter(
       ({ row, folded }) =>
         (!status || row.status === status) &&

@@ -6,7 +6,6 @@ import type { Context } from '@/server/context';
 import type { Catalogue } from '@/server/features/catalogue/snapshot';
 import {
   changeTo,
-  idMaker,
   recordsOf,
   titleOf,
   UNSAVED,
@@ -14,6 +13,7 @@ import {
   type Change,
   type Rows,
 } from '@/server/features/editorial/changes';
+import { idMaker } from '@/server/features/editorial/ids';
 import { matchingRecords } from '@/server/features/editorial/lists';
 import { DUPLICATE_WITHIN_M } from '@/server/features/editorial/planning/matchWineries';
 import { nameKey } from '@/server/features/editorial/planning/names';

@@ -16,7 +16,7 @@ import {
 } from '@/server/features/catalogue/snapshot';
 import { titleOf, type Change } from '@/server/features/editorial/changes';
 
-export type Author = Pick<CatalogueEditRow, 'via'> & { editorId?: string; fileName?: string };
+type Author = Pick<CatalogueEditRow, 'via'> & { editorId?: string; fileName?: string };
 
 const TABLES = { regions, wineries, clips, episodes };
 const ROWS_PER_STATEMENT = 2000;

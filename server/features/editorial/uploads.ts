@@ -9,7 +9,7 @@ import { found } from '@/core/refusal';
 import type { Context } from '@/server/context';
 import { audioFiles, type AudioFacts } from '@/server/db/schema/editorial';
 import { measureAudio } from '@/server/features/editorial/audio';
-import { slugOf } from '@/server/features/editorial/changes';
+import { slugOf } from '@/server/features/editorial/ids';
 import { matchingRecords } from '@/server/features/editorial/lists';
 import { nameKey, nameKeys } from '@/server/features/editorial/planning/names';
 import { recordIn, saveRecord, withNewId } from '@/server/features/editorial/records';

@@ -1,5 +1,4 @@
 import { eq, inArray } from 'drizzle-orm';
-import { v5 as uuidFromName } from 'uuid';
 
 import { entryFields } from '@/core/api/journal';
 import { DAY_MS, HOUR_MS, isoAfter } from '@/core/time/zones';
@@ -12,6 +11,7 @@ import { isListed, readCatalogue } from '@/server/features/catalogue/snapshot';
 import { recordCheckIn } from '@/server/features/checkIns/checkIns';
 import { pairOf } from '@/server/features/friends/relations';
 import { writeEntry } from '@/server/features/journal/entries';
+import { sampleId } from '@/server/sampleId';
 
 const DAYS_BETWEEN_TRIPS = 9;
 const HOURS_BETWEEN_VISITS = 2;
@@ -57,7 +57,6 @@ const SAMPLE_TRAVELLERS = [
 ];
 
 const contactOf = ({ username }: { username: string }) => `${username}@demo.example`;
-const sampleId = (...parts: string[]) => uuidFromName(parts.join('/'), uuidFromName.URL);
 
 export async function seedSampleTravellers(ctx: Context): Promise<void> {
   for (const [place, { trips, wine, ...profile }] of SAMPLE_TRAVELLERS.entries()) {

@@ -4,7 +4,7 @@ import type { User } from '@/core/api/accounts';
 import type { EntryBody, JournalEntry } from '@/core/api/journal';
 import { foldedEntryText } from '@/core/journal/rules';
 import { found } from '@/core/refusal';
-import { DAY_MS, isoAfter } from '@/core/time/zones';
+import { DAY_MS, isoAfter, notAfter } from '@/core/time/zones';
 import type { Context } from '@/server/context';
 import { lockUntilCommit, onlyRow } from '@/server/db/database';
 import { journalEntries } from '@/server/db/schema/journal';
@@ -51,14 +51,14 @@ export async function writeEntry(
     if (before?.photoKey && before.photoKey !== body.photoKey) {
       await releasePhoto(ctx, tx, before.photoKey);
     }
-    const createdAt = before?.createdAt ?? notInFuture(ctx, body.createdAt);
+    const createdAt = before?.createdAt ?? notAfter(ctx.now(), body.createdAt);
     const values = {
       ...body,
       varietal: body.varietal || null,
       shared: body.shared ?? before?.shared ?? user.shareJournalByDefault,
       searchText: foldedEntryText(body),
       createdAt,
-      updatedAt: before || body.updatedAt ? notInFuture(ctx, body.updatedAt) : createdAt,
+      updatedAt: before || body.updatedAt ? notAfter(ctx.now(), body.updatedAt) : createdAt,
       deletedAt: null,
     };
     const saved = onlyRow(
@@ -97,9 +97,4 @@ export async function eraseDeletedEntries(ctx: Context): Promise<void> {
       if (photoKey) await releasePhoto(ctx, tx, photoKey);
     }
   });
-}
-
-/** A phone whose clock runs ahead loses its timestamp rather than its text. */
-function notInFuture({ now }: Context, time = now()): string {
-  return new Date(Math.max(0, Math.min(Date.parse(time), Date.parse(now())))).toISOString();
 }

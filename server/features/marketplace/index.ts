@@ -1,7 +1,7 @@
 import * as api from '@/core/api/marketplace';
 import * as staffApi from '@/core/api/marketplaceStaff';
 import type { Feature } from '@/server/feature';
-import { extendDepartures, readWeek, setSeats } from '@/server/features/marketplace/departures';
+import { readWeek, setSeats } from '@/server/features/marketplace/departures';
 import {
   readListings,
   readStopChoices,
@@ -22,6 +22,7 @@ import {
   vet,
 } from '@/server/features/marketplace/operators';
 import { seedSampleOperators } from '@/server/features/marketplace/samples';
+import { extendDepartures } from '@/server/features/marketplace/timetable';
 import { route } from '@/server/http/route';
 
 export const marketplace: Feature = {

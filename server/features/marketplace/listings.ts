@@ -14,7 +14,7 @@ import { guidedTours, type GuidedTourRow } from '@/server/db/schema/marketplace'
 import { isListed, readCatalogue, type Catalogue } from '@/server/features/catalogue/snapshot';
 import { signedLink } from '@/server/features/files/links';
 import { cleanPhoto } from '@/server/features/files/photos';
-import { lockTour, planDepartures } from '@/server/features/marketplace/departures';
+import { lockTour, planDepartures } from '@/server/features/marketplace/timetable';
 
 const MAX_LISTINGS = 30;
 

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
-import { v5 as uuidFromName } from 'uuid';
 
 import type { ListingForm } from '@/core/api/marketplaceStaff';
+import { groupBy } from '@/core/collections';
 import { metresBetween } from '@/core/geo/distance';
 import { usualCurrency } from '@/core/marketplace/money';
 import type { Context } from '@/server/context';
@@ -12,6 +12,7 @@ import { ensureUser } from '@/server/features/accounts/users';
 import { isListed, readCatalogue } from '@/server/features/catalogue/snapshot';
 import { storeListing } from '@/server/features/marketplace/listings';
 import { roadCoverage } from '@/server/features/roads/coverage';
+import { sampleId } from '@/server/sampleId';
 
 /** The sample operator account runs this region's van tours. */
 const HOME_REGION_ID = 'nz-marlborough';
@@ -75,19 +76,16 @@ const BUSINESSES: { key: string; name: string; tours: SampleTour[] }[] = [
   },
 ];
 
-const sampleId = (name: string) => uuidFromName(`wine-tour-guide:${name}`, uuidFromName.URL);
-
 /** Adds what is missing, so changes made in the console survive a restart. */
 export async function seedSampleOperators(ctx: Context): Promise<void> {
   const catalogue = await readCatalogue(ctx);
   const { routable } = await roadCoverage(ctx);
-  const stopsByRegion = new Map<string, WineryRow[]>();
-  for (const winery of catalogue.wineries.values()) {
-    if (!routable.has(winery.id) || !isListed(catalogue, winery)) continue;
-    const stops = stopsByRegion.get(winery.regionId) ?? [];
-    stopsByRegion.set(winery.regionId, stops);
-    stops.push(winery);
-  }
+  const stopsByRegion = groupBy(
+    [...catalogue.wineries.values()].filter(
+      (winery) => routable.has(winery.id) && isListed(catalogue, winery),
+    ),
+    ({ regionId }) => regionId,
+  );
   const known = await ctx.db.select({ id: guidedTours.id }).from(guidedTours);
   const knownIds = new Set(known.map(({ id }) => id));
 
@@ -96,8 +94,8 @@ export async function seedSampleOperators(ctx: Context): Promise<void> {
     if (stops.length < 2) continue;
     const central = nearestFirst(stops);
     for (const { key, name, tours } of BUSINESSES) {
-      const id = sampleId(`${region.id}/${key}`);
-      const tourId = ({ title }: SampleTour) => sampleId(`${id}/${title}`);
+      const id = sampleId(region.id, key);
+      const tourId = ({ title }: SampleTour) => sampleId(id, title);
       const missing = tours.filter((tour) => !knownIds.has(tourId(tour)));
       if (missing.length === 0) continue;
       await addOperator(ctx, { id, key, name, region });

@@ -1,5 +1,6 @@
 import { eq, inArray, lte, sql } from 'drizzle-orm';
 
+import { isRefusal } from '@/core/refusal';
 import { isoAfter, MINUTE_MS } from '@/core/time/zones';
 import type { Letter } from '@/server/adapters/courier';
 import type { Context, Job } from '@/server/context';
@@ -61,10 +62,11 @@ async function deliver(
     .where(eq(users.id, userId));
   try {
     if (user?.contact) await ctx.courier.send(user.contact, { subject, text });
-  } catch {
+  } catch (error) {
     // The courier's own error quotes the address.
     ctx.log.warn({ noticeId: id, attempts }, 'notice not sent');
-    if (attempts < MAX_ATTEMPTS) return;
+    // A refusal means that the address will never take it.
+    if (attempts < MAX_ATTEMPTS && !isRefusal(error)) return;
   }
   await ctx.db.delete(notices).where(eq(notices.id, id));
 }

@@ -6,7 +6,7 @@ import type { Db } from '@/server/db/database';
 // Keeps each broadcast under PostgreSQL's payload limit.
 const USERS_PER_BROADCAST = 120;
 
-export type Audience = { userIds?: string[]; roles?: StaffRole[] };
+type Audience = { userIds?: string[]; roles?: StaffRole[] };
 
 export const liveEvents: Topic<Required<Audience> & { event: LiveEvent }> = { name: 'liveEvent' };
 

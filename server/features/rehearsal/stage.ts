@@ -1,3 +1,4 @@
+import { weakMemo } from '@/core/collections';
 import { metresBetween } from '@/core/geo/distance';
 import { found, Refusal } from '@/core/refusal';
 import { chooseApproaches } from '@/core/rehearsal/approaches';
@@ -23,7 +24,7 @@ const currentClips = perCatalogue(({ clips }) => {
   return { all, index: indexClips(all) };
 });
 
-const approachesByRegion = new WeakMap<RoadCoverage, Map<string, Pair[]>>();
+const approachesByRegion = weakMemo((_: RoadCoverage) => new Map<string, Pair[]>());
 
 /** A region with its drafts, in an order that every process agrees on. */
 export async function setStage(ctx: Context, regionId: string, mode: TourMode) {
@@ -40,10 +41,10 @@ export async function setStage(ctx: Context, regionId: string, mode: TourMode) {
     throw new Refusal(422, 'nothingToRehearse', message);
   }
 
-  const known = approachesByRegion.get(coverage) ?? new Map<string, Pair[]>();
+  const known = approachesByRegion(coverage);
   const roadside = clips.filter(({ kind }) => kind === 'roadside').map(triggerOf);
   const approaches = known.get(regionId) ?? chooseApproaches(wineries, roadside);
-  approachesByRegion.set(coverage, known.set(regionId, approaches));
+  known.set(regionId, approaches);
 
   return { regionId, mode, clips, index, wineries, approaches, ...(await roadsFor(ctx, wineries)) };
 }

@@ -1,9 +1,10 @@
 import * as api from '@/core/api/tours';
 import type { Feature } from '@/server/feature';
 import { suggestLoop } from '@/server/features/tours/bikeLoop';
+import { discardDraft, keepDraft } from '@/server/features/tours/drafts';
 import { planRoute, reroute } from '@/server/features/tours/planning';
 import { closeForgottenTours, recordProgress } from '@/server/features/tours/progress';
-import { discardDraft, keepDraft, pageOfTours, readTour } from '@/server/features/tours/records';
+import { pageOfTours, readTour } from '@/server/features/tours/records';
 import { allowanceAt, start } from '@/server/features/tours/starting';
 import { route } from '@/server/http/route';
 

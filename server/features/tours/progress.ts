@@ -4,18 +4,13 @@ import type { z } from 'zod';
 import type { User } from '@/core/api/accounts';
 import type { reportProgress } from '@/core/api/tours';
 import { found, Refusal } from '@/core/refusal';
-import { isoAfter } from '@/core/time/zones';
+import { isoAfter, notAfter } from '@/core/time/zones';
 import { statusOnEnding, TOUR_LIFE_MS } from '@/core/tours/rules';
 import type { Context } from '@/server/context';
 import { onlyRow, type Db } from '@/server/db/database';
 import { clipPlays, tours, type TourRow } from '@/server/db/schema/tours';
 import { readCatalogue } from '@/server/features/catalogue/snapshot';
 import { changeTours, findTour } from '@/server/features/tours/records';
-
-/** A phone's clock may run ahead. Answers in UTC, so that instants compare as text. */
-export function notAfter(limit: string, moment = limit): string {
-  return new Date(Math.min(Date.parse(limit), Date.parse(moment))).toISOString();
-}
 
 export async function closeTour(
   ctx: Context,

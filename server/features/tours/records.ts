@@ -1,9 +1,8 @@
-import { and, count, eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { User } from '@/core/api/accounts';
-import type { RouteChoice, TourPlan } from '@/core/api/tours';
-import { found, isRefusal, Refusal } from '@/core/refusal';
-import { MAX_DRAFTS, MIN_STOPS } from '@/core/tours/rules';
+import type { TourPlan } from '@/core/api/tours';
+import { found } from '@/core/refusal';
 import type { Context } from '@/server/context';
 import { lockUntilCommit, type Db } from '@/server/db/database';
 import { newestFirst } from '@/server/db/paging';
@@ -15,7 +14,6 @@ import {
   narrate,
   withAudioLink,
 } from '@/server/features/tours/narration';
-import { planRoute } from '@/server/features/tours/planning';
 
 type TourFields = Omit<typeof tours.$inferInsert, 'id' | 'userId'>;
 
@@ -52,44 +50,6 @@ export async function writeTour(
     .onConflictDoUpdate({ target: tours.id, set: fields, setWhere: eq(tours.userId, user.id) })
     .returning();
   return found(tour, 'Tour');
-}
-
-/** A draft that cannot be routed is kept all the same, with totals of zero. */
-export async function keepDraft(
-  ctx: Context,
-  user: User,
-  id: string,
-  { mode, loop, stopIds }: RouteChoice,
-) {
-  const choice = { mode, loop, stopIds };
-  const plan =
-    stopIds.length < MIN_STOPS
-      ? undefined
-      : await planRoute(ctx, user, choice).catch((error: unknown) => {
-          if (!isRefusal(error)) throw error;
-        });
-  return changeTours(ctx, user.id, async (tx) => {
-    const existing = await findTour(tx, user, id);
-    if (existing) checkIsDraft(existing);
-    else await checkRoomForDraft(tx, user);
-    return writeTour(tx, user, id, {
-      ...choice,
-      status: 'draft',
-      updatedAt: ctx.now(),
-      totalDistanceM: plan?.totalDistanceM ?? 0,
-      totalDurationS: plan?.totalDurationS ?? 0,
-    });
-  });
-}
-
-/** Repeatable. A started tour stays, because the quota counts it. */
-export function discardDraft(ctx: Context, user: User, id: string): Promise<void> {
-  return changeTours(ctx, user.id, async (tx) => {
-    const tour = await findTour(tx, user, id);
-    if (!tour) return;
-    checkIsDraft(tour);
-    await tx.delete(tours).where(eq(tours.id, id));
-  });
 }
 
 export async function pageOfTours(ctx: Context, user: User, cursor?: string) {
@@ -153,19 +113,4 @@ async function storedPlan(
     lockedClipCount: narrate(catalogue, user, tour.mode, legs).withheld.length,
     lockedRegionNames: lockedRegionNames(catalogue, user, stops),
   };
-}
-
-function checkIsDraft(tour: TourRow): void {
-  if (tour.status !== 'draft')
-    throw new Refusal(409, 'alreadyStarted', 'This tour has already started');
-}
-
-async function checkRoomForDraft(tx: Db, user: User): Promise<void> {
-  const [drafts] = await tx
-    .select({ count: count() })
-    .from(tours)
-    .where(and(eq(tours.userId, user.id), eq(tours.status, 'draft')));
-  if ((drafts?.count ?? 0) >= MAX_DRAFTS) {
-    throw new Refusal(409, 'tooManyDrafts', `You can keep ${MAX_DRAFTS} drafts. Delete one first`);
-  }
 }

@@ -3,14 +3,15 @@ import { and, count, eq, gte, lt } from 'drizzle-orm';
 import type { User } from '@/core/api/accounts';
 import type { Allowance, RouteChoice, TourPlan } from '@/core/api/tours';
 import { isRefusal, Refusal } from '@/core/refusal';
-import { monthAround } from '@/core/time/zones';
+import { monthAround, notAfter } from '@/core/time/zones';
 import { BIKE_LOOP_LIMIT_M, exceedsBikeLoopLimit, FREE_STARTS_PER_MONTH } from '@/core/tours/rules';
 import type { Context } from '@/server/context';
 import type { Db } from '@/server/db/database';
 import { tourLegs, tours, type TourRow } from '@/server/db/schema/tours';
+import { keepDraft } from '@/server/features/tours/drafts';
 import { planRoute } from '@/server/features/tours/planning';
-import { closeTour, notAfter } from '@/server/features/tours/progress';
-import { changeTours, findTour, keepDraft, writeTour } from '@/server/features/tours/records';
+import { closeTour } from '@/server/features/tours/progress';
+import { changeTours, findTour, writeTour } from '@/server/features/tours/records';
 
 export async function allowanceAt(db: Db, user: User, moment: string): Promise<Allowance> {
   const { start, end } = monthAround(moment, user.timeZone);

@@ -21,13 +21,13 @@ import { Page } from '@/console/components/Page';
 import { ColumnMapper } from '@/console/features/editorial/import/ColumnMapper';
 import { DryRun } from '@/console/features/editorial/import/DryRun';
 import { LIST_PATHS } from '@/console/features/editorial/parts/links';
-import { MEGABYTE } from '@/core/api/editorialStaff';
 import {
   importFile,
   MAX_IMPORT_BYTES,
   MAX_IMPORT_ROWS,
   type ImportReport,
 } from '@/core/api/importStaff';
+import { MEGABYTE } from '@/core/bytes';
 import { palette } from '@/core/look/palette';
 
 type Run = { file: File; columns?: string; run: 'dry' | 'apply' };

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { call, describeFailure } from '@/console/api';
 import { uploadForm } from '@/console/components/form/upload';
-import { MAX_AUDIO_BYTES, MEGABYTE, uploadAudio } from '@/core/api/editorialStaff';
+import { MAX_AUDIO_BYTES, uploadAudio } from '@/core/api/editorialStaff';
+import { MEGABYTE } from '@/core/bytes';
 
 export const AUDIO_SUFFIXES = '.mp3,.m4a,.wav';
 

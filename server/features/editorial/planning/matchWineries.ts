@@ -9,9 +9,9 @@ import {
 import type { Likeness } from '@/server/features/editorial/planning/names';
 import { quoted } from '@/server/features/editorial/planning/plan';
 
-export type Candidate = Place & { row: number; id: string };
+type Candidate = Place & { row: number; id: string };
 
-export type Match = {
+type Match = {
   /** The stored winery that the row describes. */
   stored?: WineryRow;
   /** The row only resembles the stored name, which is therefore kept. */

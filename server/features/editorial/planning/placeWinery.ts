@@ -4,7 +4,7 @@ import { countryNamed } from '@/server/features/editorial/planning/names';
 import { quoted } from '@/server/features/editorial/planning/plan';
 import type { RegionFinder } from '@/server/features/editorial/planning/regionFinder';
 
-export type Placing = {
+type Placing = {
   /** Undefined when the numbers are nowhere on Earth. */
   position?: Position;
   /** Undefined when no region takes the winery; `note` then says why. */

@@ -2,13 +2,8 @@ import type { RecordKind } from '@/core/api/editorialStaff';
 import { metresBetween, type Position } from '@/core/geo/distance';
 import type { WineryRow } from '@/server/db/schema/catalogue';
 import { perCatalogue, type Catalogue } from '@/server/features/catalogue/snapshot';
-import {
-  changeTo,
-  recordsOf,
-  slugOf,
-  UNSAVED,
-  type Rows,
-} from '@/server/features/editorial/changes';
+import { changeTo, recordsOf, UNSAVED, type Rows } from '@/server/features/editorial/changes';
+import { slugOf } from '@/server/features/editorial/ids';
 import { lookalikeFinder } from '@/server/features/editorial/planning/lookalikes';
 import { nameKey } from '@/server/features/editorial/planning/names';
 import {

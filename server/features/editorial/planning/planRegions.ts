@@ -1,6 +1,7 @@
 import { regionForm } from '@/core/catalogue/forms';
 import type { Catalogue } from '@/server/features/catalogue/snapshot';
-import { changeTo, idMaker, slugOf, UNSAVED } from '@/server/features/editorial/changes';
+import { changeTo, UNSAVED } from '@/server/features/editorial/changes';
+import { idMaker, slugOf } from '@/server/features/editorial/ids';
 import { countryNamed, nameKey } from '@/server/features/editorial/planning/names';
 import {
   describeIssues,

@@ -1,7 +1,8 @@
 import type { ColumnMapping } from '@/core/api/importStaff';
 import { DEFAULT_CHECK_IN_RADIUS_M } from '@/core/catalogue/terms';
 import type { Catalogue } from '@/server/features/catalogue/snapshot';
-import { changeTo, idMaker, slugOf, UNSAVED } from '@/server/features/editorial/changes';
+import { changeTo, UNSAVED } from '@/server/features/editorial/changes';
+import { idMaker, slugOf } from '@/server/features/editorial/ids';
 import { matchWineries } from '@/server/features/editorial/planning/matchWineries';
 import { countryNamed, nameKey } from '@/server/features/editorial/planning/names';
 import { placeWinery } from '@/server/features/editorial/planning/placeWinery';

@@ -1,3 +1,4 @@
+import { groupBy } from '@/core/collections';
 import { metresBetween, type Position } from '@/core/geo/distance';
 import { isWithinRings } from '@/core/geo/outline';
 import { boxAround, boxesOverlap, polygonsOf } from '@/core/maps/box';
@@ -22,11 +23,10 @@ export const regionFinder = perCatalogue((catalogue) => {
     })
     .sort((a, b) => a.size - b.size);
   const boxes = new Map(shapes.map(({ region, box }) => [region.id, box]));
-  const byName = new Map<string, RegionRow[]>();
-  for (const { region } of shapes) {
-    const key = nameKey(region.name);
-    byName.set(key, [...(byName.get(key) ?? []), region]);
-  }
+  const byName = groupBy(
+    shapes.map(({ region }) => region),
+    ({ name }) => nameKey(name),
+  );
 
   return {
     /** By name or id. Namesakes in other countries are left out when a country is given. */

@@ -10,7 +10,7 @@ import type { Sheet, SheetRow } from '@/server/features/editorial/reading/sheet'
 /** Only what the row fills in: an empty cell erases nothing. */
 type Details = Partial<Omit<WineryRow, 'id' | 'revision' | 'regionId' | 'lat' | 'lng'>>;
 
-export type ReadRow = {
+type ReadRow = {
   row: number;
   name: string;
   id: string;
@@ -20,7 +20,7 @@ export type ReadRow = {
   details: Details;
   notes: string[];
 };
-export type UnreadRow = { row: number; name: string; reason: string };
+type UnreadRow = { row: number; name: string; reason: string };
 
 type CellReader = (field: ImportField) => string;
 

@@ -3,12 +3,13 @@ import { resolve, sep } from 'node:path';
 
 import { z } from 'zod';
 
-import { MAX_AUDIO_BYTES, MEGABYTE } from '@/core/api/editorialStaff';
+import { MAX_AUDIO_BYTES } from '@/core/api/editorialStaff';
 import { countryCode, latitude, longitude } from '@/core/api/fields';
+import { MEGABYTE } from '@/core/bytes';
 import { clipForm, episodeForm } from '@/core/catalogue/forms';
 import type { AudioFacts } from '@/server/db/schema/editorial';
 import { measureAudio } from '@/server/features/editorial/audio';
-import { slugOf } from '@/server/features/editorial/changes';
+import { slugOf } from '@/server/features/editorial/ids';
 import { describeIssues } from '@/server/features/editorial/planning/plan';
 import { readJson, readText, unusable } from '@/server/features/editorial/reading/sheet';
 

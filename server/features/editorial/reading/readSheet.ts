@@ -1,5 +1,5 @@
-import { MEGABYTE } from '@/core/api/editorialStaff';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from '@/core/api/importStaff';
+import { MEGABYTE } from '@/core/bytes';
 import { readCsv } from '@/server/features/editorial/reading/csv';
 import { readGeoJson } from '@/server/features/editorial/reading/geoJson';
 import { readKml } from '@/server/features/editorial/reading/kml';

@@ -1,8 +1,8 @@
 import { unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 
-import { MEGABYTE } from '@/core/api/editorialStaff';
 import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS, MAX_UNZIPPED_BYTES } from '@/core/api/importStaff';
+import { MEGABYTE } from '@/core/bytes';
 import { isRefusal } from '@/core/refusal';
 import {
   bestOf,
