@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
+import { onForeground } from '@/services/foreground';
 import { followLiveEvents } from '@/services/liveEvents';
 import { refreshReads } from '@/services/queries';
 import { trimSavedAnswers } from '@/services/savedAnswers';
@@ -20,10 +20,7 @@ export function useSignedInUpkeep(): void {
   useEffect(() => {
     void trimSavedAnswers();
     void catchUp();
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void catchUp().then(refreshReads);
-    });
-    return () => subscription.remove();
+    return onForeground(() => void catchUp().then(refreshReads));
   }, []);
 }
 

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
-import { getServerInfo, type User } from '@/core/api/accounts';
-import { useRead } from '@/hooks/useApi';
+import type { User } from '@/core/api/accounts';
 import { useSession } from '@/stores/session';
 
 /** For screens behind sign-in. */
@@ -12,8 +11,4 @@ export function useUser(): User {
   const shown = user ?? userOnMount;
   if (!shown) throw new Error('useUser needs a signed-in user');
   return shown;
-}
-
-export function useIsDemo(): boolean {
-  return useRead(getServerInfo, {}, { stable: true }).data?.mode === 'demo';
 }

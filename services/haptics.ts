@@ -1,14 +1,7 @@
-import {
-  ImpactFeedbackStyle,
-  impactAsync,
-  NotificationFeedbackType,
-  notificationAsync,
-  selectionAsync,
-} from 'expo-haptics';
+import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
 
 export const haptic = {
   select: () => void selectionAsync(),
-  tap: () => void impactAsync(ImpactFeedbackStyle.Light),
   success: () => void notificationAsync(NotificationFeedbackType.Success),
   failure: () => void notificationAsync(NotificationFeedbackType.Error),
 };

@@ -1,3 +1,3 @@
 const silent = () => {};
 
-export const haptic = { select: silent, tap: silent, success: silent, failure: silent };
+export const haptic = { select: silent, success: silent, failure: silent };

@@ -3,20 +3,19 @@ import { listRequests } from '@/core/api/concierge';
 import type { LiveEvent } from '@/core/api/events';
 import { call } from '@/services/api';
 import { readText, removeFile, writeText } from '@/services/files';
+import { takeTurns } from '@/services/turns';
 
 const SEEN_FILE = 'push/seen-v1.json';
 
 /** By the id of a request or a booking. */
 type Seen = Record<string, { status: string; updatedAt?: string }>;
 
-let lastLook: Promise<unknown> = Promise.resolve();
+const inTurn = takeTurns();
 
 /** What became of the traveller's requests and bookings since the last look, as the socket would have told it. */
 export function eventsSinceLastLook(travellerId: string): Promise<LiveEvent[]> {
   // With no signal nothing is marked as seen, so the next look finds the same changes.
-  const events = lastLook.then(() => look(travellerId)).catch(() => []);
-  lastLook = events;
-  return events;
+  return inTurn(() => look(travellerId)).catch(() => []);
 }
 
 export function forgetLastLook(): Promise<void> {

@@ -13,7 +13,7 @@ Notifications.setNotificationHandler({
   }),
 });
 
-export async function mayNotify(): Promise<boolean> {
+async function mayNotify(): Promise<boolean> {
   return (await Notifications.getPermissionsAsync()).granted;
 }
 

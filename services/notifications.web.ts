@@ -7,7 +7,7 @@ const isOffered = 'Notification' in window;
 
 export const onNotificationOpened = opened.on;
 
-export async function mayNotify(): Promise<boolean> {
+async function mayNotify(): Promise<boolean> {
   return isOffered && Notification.permission === 'granted';
 }
 

@@ -3,6 +3,7 @@ import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import { t } from '@/i18n';
+import { takeTurns } from '@/services/turns';
 
 const ID = 'tour';
 const TASK = 'tour-controls';
@@ -26,7 +27,7 @@ export type ControlPress = { type: 'pause' | 'resume' } | { type: 'skipStory'; c
 
 let shown: string | undefined;
 let prepared: Promise<unknown> | undefined;
-let lastChange: Promise<unknown> = Promise.resolve();
+const inTurn = takeTurns();
 
 /** Must run when the entry file loads, because a tap may be what starts the process. */
 export function listenToTourControls(onPress: (press: ControlPress) => Promise<void>): void {
@@ -53,7 +54,7 @@ export function showTourControls(controls: TourControls | null): void {
   if (wanted === shown) return;
   shown = wanted;
   // Without permission there are no controls, and the tour plays on.
-  lastChange = lastChange.then(() => post(controls)).catch(() => {});
+  inTurn(() => post(controls)).catch(() => {});
 }
 
 async function post(controls: TourControls | null): Promise<void> {

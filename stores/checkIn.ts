@@ -14,7 +14,7 @@ import {
 } from '@/core/checkIns/rules';
 import { found, isRefusal } from '@/core/refusal';
 import { haptic } from '@/services/haptics';
-import { markArrived } from '@/stores/activeTour';
+import { markArrived } from '@/stores/activeTour/runtime';
 import { atlasWrite } from '@/stores/atlas';
 import { currentCatalogue } from '@/stores/catalogue';
 import { locate, useLocation } from '@/stores/location';

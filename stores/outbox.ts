@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import { SECOND_MS } from '@/core/time/zones';
+import { onForeground } from '@/services/foreground';
 import {
   openQueue,
   queuePrefix,
@@ -121,8 +122,8 @@ export function runOutbox(): () => void {
     scheduleRetry();
   }
 
-  const foreground = AppState.addEventListener('change', (state) => state === 'active' && sync());
   const subscriptions = [
+    onForeground(sync),
     onBackOnline(sync),
     useOutbox.subscribe(scheduleRetry),
     useOutbox.subscribe(report),
@@ -131,7 +132,6 @@ export function runOutbox(): () => void {
   sync();
   return () => {
     subscriptions.forEach((stop) => stop());
-    foreground.remove();
     clearTimeout(retry);
     closeQueue();
   };

@@ -2,9 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { PostCard } from '@/components/feed/PostCard';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { List } from '@/components/ui/List';
-import { Loaded } from '@/components/ui/Loaded';
+import { LoadedList } from '@/components/ui/LoadedList';
 import { Screen } from '@/components/ui/Screen';
 import { getFeed } from '@/core/api/feed';
 import { usePages } from '@/hooks/useApi';
@@ -22,25 +20,20 @@ export default function FeedScreen() {
       right={{ icon: 'people', ...findFriends }}
       scroll={false}
     >
-      <Loaded inset read={feed} height={160}>
-        {(posts) => (
-          <List
-            data={posts}
-            renderItem={({ item }) => <PostCard post={item} />}
-            onEndReached={feed.loadMore}
-            refreshing={false}
-            onRefresh={feed.refetch}
-            ListEmptyComponent={
-              <EmptyState
-                icon="cheers"
-                title={t('friends.feed.empty.title')}
-                message={t('friends.feed.empty.message')}
-                action={findFriends}
-              />
-            }
-          />
-        )}
-      </Loaded>
+      <LoadedList
+        read={feed}
+        data={feed.data}
+        skeletonHeight={160}
+        renderItem={({ item }) => <PostCard post={item} />}
+        refreshing={false}
+        onRefresh={feed.refetch}
+        empty={{
+          icon: 'cheers',
+          title: t('friends.feed.empty.title'),
+          message: t('friends.feed.empty.message'),
+          action: findFriends,
+        }}
+      />
     </Screen>
   );
 }

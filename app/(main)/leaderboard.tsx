@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { CatalogueLoaded } from '@/components/catalogue/CatalogueLoaded';
 import { RegionBoard } from '@/components/leaderboard/RegionBoard';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { useAtlas } from '@/hooks/useAtlas';
 import { useCatalogue } from '@/hooks/useCatalogue';
@@ -13,7 +13,7 @@ export default function Leaderboard() {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ regionId?: string }>();
   const { visits } = useAtlas();
-  const { regions, regionById, status, error, refresh } = useCatalogue();
+  const { regions, regionById } = useCatalogue();
   const [bestNarrated] = [...regions].sort((a, b) => b.narratedCount - a.narratedCount);
   const region = regionById.get(params.regionId ?? visits[0]?.place.regionId ?? '') ?? bestNarrated;
 
@@ -23,9 +23,9 @@ export default function Leaderboard() {
     );
   return (
     <Screen title={t('atlas.leaderboard.title')}>
-      <Loaded read={{ data: status === 'ready' ? regions : undefined, error, refetch: refresh }}>
-        {() => <EmptyState icon="trophy" title={t('atlas.leaderboard.noRegions')} />}
-      </Loaded>
+      <CatalogueLoaded>
+        <EmptyState icon="trophy" title={t('atlas.leaderboard.noRegions')} />
+      </CatalogueLoaded>
     </Screen>
   );
 }

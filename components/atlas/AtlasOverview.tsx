@@ -29,7 +29,7 @@ export function AtlasOverview({ visits, saved, places, totals, regions, medals }
   const { t } = useTranslation();
   const hasVisits = visits.length > 0;
   const waitingCount = visits.filter(({ waiting }) => waiting).length;
-  const seeAll = (href: Href) => ({ label: t('atlas.seeAll'), onPress: () => router.push(href) });
+  const seeAll = (href: Href) => ({ label: t('common.seeAll'), onPress: () => router.push(href) });
 
   return (
     <>

@@ -6,7 +6,7 @@ import { Column, Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { TimelineItem } from '@/components/ui/TimelineItem';
 import type { Visit } from '@/core/atlas/passport';
-import { formatDay } from '@/i18n/formats';
+import { dotted, formatDay } from '@/i18n/formats';
 
 type VisitCardProps = { visit: Visit; isFirstVisit: boolean; isLast: boolean; onPress: () => void };
 
@@ -23,7 +23,7 @@ export function VisitCard({ visit, isFirstVisit, isLast, onPress }: VisitCardPro
       <Card onPress={onPress}>
         <Column gap="xxs">
           <Text variant="name">{place.name}</Text>
-          <Text variant="caption">{`${place.regionName} · ${formatDay(day, 'day')}`}</Text>
+          <Text variant="caption">{dotted([place.regionName, formatDay(day, 'day')])}</Text>
         </Column>
         {(waiting || visit.private || !isFirstVisit) && (
           <Inline wrap gap="xs">

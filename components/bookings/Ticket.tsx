@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { StatusTag } from '@/components/bookings/StatusTag';
+import { Fact } from '@/components/ui/Fact';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { colors, radius, space } from '@/constants/theme';
@@ -15,7 +16,10 @@ const NOTCH = 20;
 export function Ticket({ booking, now }: { booking: Booking; now: string }) {
   const { t } = useTranslation();
   const { startsAt, timeZone, included } = booking;
-  const when = `${formatMoment(startsAt, 'dayTime', timeZone)} · ${formatDuration(booking.durationMin * 60)}`;
+  const when = dotted([
+    formatMoment(startsAt, 'dayTime', timeZone),
+    formatDuration(booking.durationMin * 60),
+  ]);
   return (
     <View style={styles.ticket}>
       <Column gap="xxs" style={[styles.part, styles.head]}>
@@ -32,7 +36,7 @@ export function Ticket({ booking, now }: { booking: Booking; now: string }) {
         <Inline gap="xl" align="flex-start" wrap>
           <Fact
             label={t('bookings.ticket.party')}
-            value={t('marketplace.people', { count: booking.partySize })}
+            value={t('common.people', { count: booking.partySize })}
           />
           <Fact
             label={t('bookings.ticket.total')}
@@ -63,18 +67,6 @@ export function Ticket({ booking, now }: { booking: Booking; now: string }) {
         <StatusTag booking={booking} now={now} />
       </Inline>
     </View>
-  );
-}
-
-function Fact({ label, value }: { label: string; value: string }) {
-  if (!value) return null;
-  return (
-    <Column gap="xxs">
-      <Text variant="capitals" color="brand">
-        {label}
-      </Text>
-      <Text selectable>{value}</Text>
-    </Column>
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import type { Region } from '@/core/api/catalogue';
 import { useCatalogue } from '@/hooks/useCatalogue';
-import { countryName } from '@/i18n/formats';
+import { countryName, dotted } from '@/i18n/formats';
 
 const ALL = '';
 
@@ -31,7 +31,7 @@ export function RegionPicker(props: RegionPickerProps) {
   const options = regions.filter(filter).map(({ id, name, country, wineryCount }) => ({
     id,
     title: name,
-    detail: `${countryName(country)} · ${t('explore.wineryCount', { count: wineryCount })}`,
+    detail: dotted([countryName(country), t('explore.wineryCount', { count: wineryCount })]),
   }));
   return (
     <OptionSheet

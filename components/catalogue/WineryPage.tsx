@@ -23,7 +23,7 @@ import { Text } from '@/components/ui/Text';
 import type { Region, Winery } from '@/core/api/catalogue';
 import { boxNear } from '@/core/maps/box';
 import { useNow } from '@/hooks/useNow';
-import { countryName } from '@/i18n/formats';
+import { countryName, dotted } from '@/i18n/formats';
 import { openDirections } from '@/services/directions';
 import { openLink } from '@/services/links';
 
@@ -50,7 +50,7 @@ export function WineryPage({ winery, region }: { winery: Winery; region: Region 
       />
       <Column>
         <Text variant="capitals" color="goldText">
-          {region.name} · {countryName(region.country)}
+          {dotted([region.name, countryName(region.country)])}
         </Text>
         {winery.summary ? <Text>{winery.summary}</Text> : null}
         <WineryFacts winery={winery} region={region} />

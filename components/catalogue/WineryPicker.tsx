@@ -1,13 +1,10 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
 
 import { CatalogueLoaded } from '@/components/catalogue/CatalogueLoaded';
 import { Row } from '@/components/ui/Row';
-import { SearchField } from '@/components/ui/SearchField';
+import { SearchableList } from '@/components/ui/SearchableList';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
-import { space } from '@/constants/theme';
 import type { Winery } from '@/core/api/catalogue';
 import { searchWineries, shortlist } from '@/core/catalogue/search';
 import type { Position } from '@/core/geo/distance';
@@ -54,30 +51,18 @@ function Choices({ filter, near, onPick, onClose }: Omit<WineryPickerProps, 'vis
   }
 
   return (
-    <>
-      <View style={styles.search}>
-        <SearchField label={t('explore.search')} value={text} onChange={setText} />
-      </View>
-      <FlatList
-        data={filter ? matches.filter(filter) : matches}
-        keyboardShouldPersistTaps="handled"
-        renderItem={({ item }) => (
-          <Row
-            title={item.name}
-            detail={catalogue.regionById.get(item.regionId)?.name}
-            onPress={() => pick(item)}
-          />
-        )}
-        ListEmptyComponent={
-          <Text variant="secondary" centred>
-            {t('common.noMatches')}
-          </Text>
-        }
-      />
-    </>
+    <SearchableList
+      label={t('explore.search')}
+      search={text}
+      onSearch={setText}
+      data={filter ? matches.filter(filter) : matches}
+      renderItem={({ item }) => (
+        <Row
+          title={item.name}
+          detail={catalogue.regionById.get(item.regionId)?.name}
+          onPress={() => pick(item)}
+        />
+      )}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
-});

@@ -7,8 +7,8 @@ import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { localDate } from '@/core/time/zones';
 import { useAtlas } from '@/hooks/useAtlas';
-import { useCatalogue } from '@/hooks/useCatalogue';
 import { useNow } from '@/hooks/useNow';
+import { useWinery } from '@/hooks/useWinery';
 import { formatDay } from '@/i18n/formats';
 import { showFailure } from '@/services/toast';
 import { checkInHere, useCheckIn } from '@/stores/checkIn';
@@ -17,13 +17,11 @@ import { useLocation } from '@/stores/location';
 export function CheckInButton({ wineryId }: { wineryId: string }) {
   const { t } = useTranslation();
   const { visits } = useAtlas();
-  const { wineryById, regionById } = useCatalogue();
+  const { winery, region } = useWinery(wineryId);
   const isBusy = useCheckIn((state) => state.busyWineryId === wineryId);
   const isDenied = useLocation(({ access, simulated }) => access === 'denied' && !simulated);
   const now = useNow();
 
-  const winery = wineryById.get(wineryId);
-  const region = winery && regionById.get(winery.regionId);
   const latest = visits.find((visit) => visit.wineryId === wineryId);
   const wasToday = region !== undefined && latest?.day === localDate(now, region.timeZone);
 

@@ -38,7 +38,7 @@ export function CheckedInSheet({ outcome: { id, place, badges } }: CheckedInShee
             label={t('checkIns.saved.addWine')}
             onPress={addWine}
           />
-          <Button grow label={t('checkIns.saved.done')} onPress={dismissOutcome} />
+          <Button grow label={t('common.done')} onPress={dismissOutcome} />
         </Inline>
       }
     >

@@ -18,14 +18,9 @@ export function ConfirmStays({ stays }: { stays: readonly Stay[] }) {
   const { wineryById, regionById } = useCatalogue();
   const busyWineryId = useCheckIn((state) => state.busyWineryId);
 
-  const offers = stays.flatMap((stay, index) => {
+  const offers = stays.flatMap((stay) => {
     const winery = wineryById.get(stay.wineryId);
-    // A loop stays at its first stop twice.
-    const isOffered =
-      stays.findIndex(
-        (other) => other.wineryId === stay.wineryId && wouldBeAdmitted(other, visits),
-      ) === index;
-    return winery && isOffered ? [{ stay, winery }] : [];
+    return winery && wouldBeAdmitted(stay, visits) ? [{ stay, winery }] : [];
   });
   if (offers.length === 0) return null;
 

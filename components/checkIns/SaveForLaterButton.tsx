@@ -3,15 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { placeAt } from '@/core/atlas/changes';
 import { useAtlas } from '@/hooks/useAtlas';
-import { useCatalogue } from '@/hooks/useCatalogue';
+import { useWinery } from '@/hooks/useWinery';
 import { changeAtlas } from '@/stores/atlas';
 
 export function SaveForLaterButton({ wineryId }: { wineryId: string }) {
   const { t } = useTranslation();
-  const { wineryById, regionById } = useCatalogue();
+  const { winery, region } = useWinery(wineryId);
   const isSaved = useAtlas().saved.some(({ id }) => id === wineryId);
-  const winery = wineryById.get(wineryId);
-  const region = winery && regionById.get(winery.regionId);
   if (!winery || !region) return null;
 
   return (

@@ -27,7 +27,7 @@ export function RequestSummary({ request }: { request: TastingRequest }) {
       <Column gap="xxs">
         <Text variant="subheading">{winery.name}</Text>
         <Text variant="secondary">
-          {dotted([formatDay(date, 'day'), time, t('concierge.party', { count: partySize })])}
+          {dotted([formatDay(date, 'day'), time, t('common.people', { count: partySize })])}
         </Text>
       </Column>
       <Inline wrap>

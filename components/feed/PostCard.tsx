@@ -14,7 +14,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { size } from '@/constants/theme';
 import type { FeedItem } from '@/core/api/feed';
 import { useUser } from '@/hooks/useUser';
-import { formatDay, formatMoment } from '@/i18n/formats';
+import { dotted, formatDay, formatMoment } from '@/i18n/formats';
 
 export function PostCard({ post }: { post: FeedItem }) {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function PostCard({ post }: { post: FeedItem }) {
           <Avatar name={post.actor.displayName} />
           <Column grow gap="xxs">
             <Text variant="strong">{isOwn ? t('friends.feed.you') : post.actor.displayName}</Text>
-            <Text variant="caption">{`${t(`friends.feed.did.${post.type}`)} · ${day}`}</Text>
+            <Text variant="caption">{dotted([t(`friends.feed.did.${post.type}`), day])}</Text>
           </Column>
         </Inline>
         <Subject post={post} />

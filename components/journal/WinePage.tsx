@@ -7,6 +7,7 @@ import { Stars } from '@/components/journal/Stars';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Fact } from '@/components/ui/Fact';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Row, RowGroup, SwitchRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -74,11 +75,8 @@ export function WinePage({ entry }: { entry: LocalEntry }) {
         {facts
           .filter(([, value]) => value)
           .map(([name, value]) => (
-            <Column key={name} gap="xs" style={styles.fact}>
-              <Text variant="capitals" color="brand">
-                {t(`journal.fields.${name}`)}
-              </Text>
-              <Text>{value}</Text>
+            <Column key={name} style={styles.fact}>
+              <Fact label={t(`journal.fields.${name}`)} value={String(value)} />
             </Column>
           ))}
       </Inline>

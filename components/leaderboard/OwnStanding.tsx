@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,20 +6,14 @@ import { RowGroup, SwitchRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import type { Leaderboard } from '@/core/api/leaderboards';
 import { useUser } from '@/hooks/useUser';
+import { useUserSwitches } from '@/hooks/useUserSwitches';
 import { formatNumber } from '@/i18n/formats';
-import { refreshReads } from '@/services/queries';
-import { showFailure } from '@/services/toast';
-import { updateUser } from '@/stores/session';
 
 /** The traveller's own row, pinned under the list, with the switch that hides it. */
 export function OwnStanding({ board }: { board: Leaderboard | undefined }) {
   const { t } = useTranslation();
   const { leaderboardVisible } = useUser();
-  const saving = useMutation({
-    mutationFn: updateUser,
-    onError: showFailure,
-    onSuccess: refreshReads,
-  });
+  const { shown, change } = useUserSwitches();
 
   function place() {
     if (!leaderboardVisible)
@@ -33,7 +26,7 @@ export function OwnStanding({ board }: { board: Leaderboard | undefined }) {
     if (!board.own)
       return (
         <Text variant="secondary" centred>
-          {t('atlas.leaderboard.unranked')}
+          {t(`atlas.leaderboard.unranked.${board.resetsAt ? 'month' : 'allTime'}`)}
         </Text>
       );
     const among = { count: board.travellers, travellers: formatNumber(board.travellers) };
@@ -48,9 +41,9 @@ export function OwnStanding({ board }: { board: Leaderboard | undefined }) {
       <RowGroup>
         <SwitchRow
           title={t('atlas.leaderboard.visible')}
-          value={leaderboardVisible}
-          disabled={saving.isPending}
-          onChange={(isVisible) => saving.mutate({ leaderboardVisible: isVisible })}
+          value={shown.leaderboardVisible}
+
+          onChange={(isVisible) => change({ leaderboardVisible: isVisible })}
         />
       </RowGroup>
     </>

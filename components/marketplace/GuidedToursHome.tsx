@@ -1,23 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { GuidedTourCard } from '@/components/marketplace/GuidedTourCard';
-import { TourFilters } from '@/components/marketplace/TourFilters';
-import { Button } from '@/components/ui/Button';
-import { ChipBar } from '@/components/ui/Chip';
+import { RegionListings } from '@/components/marketplace/RegionListings';
+import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Inline } from '@/components/ui/Layout';
-import { List } from '@/components/ui/List';
 import { Loaded } from '@/components/ui/Loaded';
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import { space } from '@/constants/theme';
-import { listGuidedRegions, listGuidedTours } from '@/core/api/marketplace';
-import { passesFilter, type TourFilter } from '@/core/marketplace/filters';
+import { listGuidedRegions } from '@/core/api/marketplace';
 import { useRead } from '@/hooks/useApi';
 import { useCatalogue } from '@/hooks/useCatalogue';
-import { useServerNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useUser';
 import { useDraft } from '@/stores/draft';
 
@@ -47,25 +39,19 @@ export function GuidedToursHome() {
           );
         return (
           <>
-            <Inline spread style={styles.top}>
-              <Button
-                compact
-                kind="secondary"
-                icon="pin"
-                label={region.name}
-                aria-label={`${t('marketplace.filters.region')}: ${region.name}`}
-                onPress={() => setIsPicking(true)}
-                style={styles.region}
-              />
-              <Button
-                compact
-                kind="quiet"
-                icon="ticket"
-                label={t('account.pages.bookings')}
-                onPress={() => router.push('/bookings')}
-              />
-            </Inline>
-            <RegionListings key={region.id} regionId={region.id} />
+            <RegionListings
+              key={region.id}
+              regionId={region.id}
+              regionChip={
+                <Chip
+                  icon="pin"
+                  trailingIcon="down"
+                  label={region.name}
+                  aria-label={`${t('marketplace.filters.region')}: ${region.name}`}
+                  onPress={() => setIsPicking(true)}
+                />
+              }
+            />
             <OptionSheet
               visible={isPicking}
               title={t('marketplace.filters.region')}
@@ -84,49 +70,3 @@ export function GuidedToursHome() {
     </Loaded>
   );
 }
-
-function RegionListings({ regionId }: { regionId: string }) {
-  const { t } = useTranslation();
-  const now = useServerNow();
-  const [filter, setFilter] = useState<TourFilter>({});
-  return (
-    <Loaded inset read={useRead(listGuidedTours, { params: { id: regionId } })} height={220}>
-      {({ items: tours }) => (
-        <>
-          <View>
-            <ChipBar>
-              <TourFilters tours={tours} filter={filter} onChange={setFilter} />
-            </ChipBar>
-          </View>
-          <List
-            data={tours.filter((tour) => passesFilter(tour, filter, now))}
-            renderItem={({ item }) => <GuidedTourCard tour={item} filter={filter} />}
-            contentContainerStyle={styles.list}
-            ListEmptyComponent={
-              <EmptyState
-                icon="search"
-                title={t('common.noMatches')}
-                message={t('marketplace.noMatches.message')}
-                quietAction={{
-                  label: t('marketplace.noMatches.action'),
-                  onPress: () => setFilter({}),
-                }}
-              />
-            }
-          />
-        </>
-      )}
-    </Loaded>
-  );
-}
-
-const styles = StyleSheet.create({
-  top: {
-    flexWrap: 'wrap',
-    paddingHorizontal: space.gutter,
-    paddingTop: space.md,
-    paddingBottom: space.xs,
-  },
-  region: { flexShrink: 1 },
-  list: { paddingTop: space.xs },
-});

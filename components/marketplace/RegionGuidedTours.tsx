@@ -16,10 +16,7 @@ export function RegionGuidedTours({ regionId }: { regionId: string }) {
   const seeAll = () =>
     router.dismissTo({ pathname: '/tours', params: { kind: 'guided', regionId } });
   return (
-    <Section
-      title={t('marketplace.title')}
-      action={{ label: t('marketplace.seeAll'), onPress: seeAll }}
-    >
+    <Section title={t('marketplace.title')} action={{ label: t('common.seeAll'), onPress: seeAll }}>
       {tours.slice(0, MOST_SHOWN).map((tour) => (
         <GuidedTourCard key={tour.id} tour={tour} plain />
       ))}

@@ -50,7 +50,7 @@ export function TourFilters({ tours, filter, onChange }: TourFiltersProps) {
         title={t('marketplace.filters.party')}
         options={Array.from({ length: largestParty }, (_, index) => ({
           id: index + 1,
-          title: t('marketplace.people', { count: index + 1 }),
+          title: t('common.people', { count: index + 1 }),
         }))}
         value={filter.partySize}
         onChange={(partySize) => onChange({ ...filter, partySize })}

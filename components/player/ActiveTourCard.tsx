@@ -5,7 +5,7 @@ import { showObstacle } from '@/components/player/obstacles';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { currentLeg, stopOf } from '@/core/engine/standing';
+import { nextStop } from '@/core/engine/standing';
 import { resumeTour } from '@/stores/activeTour/lifecycle';
 import { underWay, useActiveTour } from '@/stores/activeTour/store';
 
@@ -15,7 +15,7 @@ export function ActiveTourCard() {
   const isRunning = useActiveTour((store) => store.isRunning);
   const name = useActiveTour((store) => {
     const tour = underWay(store);
-    return tour && !tour.state.isPreview && stopOf(tour.plan, currentLeg(tour.state)?.toId)?.name;
+    return tour && !tour.state.isPreview && nextStop(tour.plan, tour.state)?.name;
   });
   if (!name) return null;
 

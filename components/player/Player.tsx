@@ -13,7 +13,7 @@ import { RouteMap } from '@/components/tours/RouteMap';
 import { Button } from '@/components/ui/Button';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
-import { currentLeg, stopOf } from '@/core/engine/standing';
+import { nextStop } from '@/core/engine/standing';
 import { dispatch } from '@/stores/activeTour/runtime';
 import type { ActiveTour } from '@/stores/activeTour/store';
 import { confirm } from '@/stores/confirmation';
@@ -45,7 +45,7 @@ export function Player({ tour }: { tour: ActiveTour }) {
 function StopActions({ tour: { plan, state } }: { tour: ActiveTour }) {
   const { t } = useTranslation();
   if (state.visit) return <CheckInButton wineryId={state.visit.stopId} />;
-  const next = stopOf(plan, currentLeg(state)?.toId);
+  const next = nextStop(plan, state);
   if (!next) return null;
   const { id: stopId, name } = next;
 

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { IconName } from '@/constants/icons';
 import { colors, floatingShadow, radius, space } from '@/constants/theme';
-import { currentLeg, legTally, stopOf } from '@/core/engine/standing';
+import { awaitsResume, legTally, nextStop } from '@/core/engine/standing';
 import { statusOnEnding } from '@/core/tours/rules';
 import { openDirections } from '@/services/directions';
 import { resumeTour } from '@/stores/activeTour/lifecycle';
@@ -20,8 +20,8 @@ const BIG_BUTTON = 88;
 
 export function PlayerControls({ tour: { plan, state } }: { tour: ActiveTour }) {
   const { t } = useTranslation();
-  const next = stopOf(plan, currentLeg(state)?.toId);
-  const isSilenced = state.isPaused || state.story?.status === 'interrupted';
+  const next = nextStop(plan, state);
+  const isSilenced = awaitsResume(state);
 
   async function end() {
     const { legsDone, legCount } = legTally(state);

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { TranscriptSheet } from '@/components/player/TranscriptSheet';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/Icon';
 import { Column, Inline } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { NarrationClip } from '@/core/api/tours';
 import { storyPositionS } from '@/core/engine/standing';
@@ -64,14 +64,6 @@ export function StoryCard({ tour: { plan, state } }: { tour: ActiveTour }) {
       )}
       {reading && <TranscriptSheet clip={reading} onClose={() => setReading(undefined)} />}
     </Card>
-  );
-}
-
-export function TranscriptSheet({ clip, onClose }: { clip: NarrationClip; onClose: () => void }) {
-  return (
-    <Sheet visible title={clip.title} onClose={onClose}>
-      <Text selectable>{clip.transcript}</Text>
-    </Sheet>
   );
 }
 

@@ -1,14 +1,11 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { StoryRow } from '@/components/catalogue/StoryRow';
 import { ConfirmStays } from '@/components/checkIns/ConfirmStays';
-import { TranscriptSheet } from '@/components/player/StoryCard';
+import { StoryList } from '@/components/player/StoryList';
 import { RouteMap } from '@/components/tours/RouteMap';
-import { Button, IconButton } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { Button } from '@/components/ui/Button';
 import { IconDisc } from '@/components/ui/Icon';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Row, RowGroup } from '@/components/ui/Row';
@@ -17,7 +14,6 @@ import { Section } from '@/components/ui/Section';
 import { StatTile } from '@/components/ui/StatTile';
 import { Text } from '@/components/ui/Text';
 import { TimelineItem } from '@/components/ui/TimelineItem';
-import type { NarrationClip } from '@/core/api/tours';
 import type { Recap } from '@/core/tours/recap';
 import { useDistanceFormat } from '@/hooks/useDistanceFormat';
 import { formatMoment } from '@/i18n/formats';
@@ -41,7 +37,7 @@ export function TourSummary({ recap }: { recap: Recap }) {
       title={t('player.summary.title')}
       footer={
         <Button
-          label={t(isPreview ? 'player.summary.backToBuilder' : 'player.summary.done')}
+          label={t(isPreview ? 'player.summary.backToBuilder' : 'common.done')}
           onPress={goBack}
         />
       }
@@ -103,8 +99,8 @@ export function TourSummary({ recap }: { recap: Recap }) {
           })}
         </View>
       </Section>
-      <Stories title={t('player.summary.missed')} clips={missed} />
-      <Stories title={t('player.summary.heard')} clips={heard} />
+      <StoryList title={t('player.summary.missed')} clips={missed} />
+      <StoryList title={t('player.summary.heard')} clips={heard} />
       {plan.lockedClipCount > 0 && (
         <RowGroup>
           <Row
@@ -124,30 +120,5 @@ export function TourSummary({ recap }: { recap: Recap }) {
         />
       )}
     </Screen>
-  );
-}
-
-function Stories({ title, clips }: { title: string; clips: NarrationClip[] }) {
-  const { t } = useTranslation();
-  const [reading, setReading] = useState<NarrationClip>();
-  if (clips.length === 0) return null;
-  return (
-    <Section title={title}>
-      <Card>
-        {clips.map((clip) => (
-          <Inline key={clip.id}>
-            <Column grow>
-              <StoryRow story={clip} />
-            </Column>
-            <IconButton
-              icon="transcript"
-              label={t('player.story.transcriptOf', { title: clip.title })}
-              onPress={() => setReading(clip)}
-            />
-          </Inline>
-        ))}
-      </Card>
-      {reading && <TranscriptSheet clip={reading} onClose={() => setReading(undefined)} />}
-    </Section>
   );
 }

@@ -11,7 +11,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { colors, radius, size } from '@/constants/theme';
 import type { Episode } from '@/core/api/podcasts';
-import { formatDuration } from '@/i18n/formats';
+import { dotted, formatDuration } from '@/i18n/formats';
 import { pauseEpisode, playEpisode, skipBy, usePodcast, usePositions } from '@/stores/podcast';
 
 const SKIP_S = 15;
@@ -31,7 +31,7 @@ export function EpisodeCard({ episode }: { episode: Episode }) {
         <MainButton episode={episode} isOn={phase === 'playing' || phase === 'loading'} />
         <Column grow gap="xxs" align="flex-start">
           <Text variant="name">{title}</Text>
-          <Text variant="caption">{regionName ? `${regionName} · ${length}` : length}</Text>
+          <Text variant="caption">{dotted([regionName, length])}</Text>
           {locked && <Tag label={t('podcasts.members')} tone="gold" icon="crown" />}
         </Column>
       </Inline>

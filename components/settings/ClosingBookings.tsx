@@ -4,7 +4,7 @@ import { Row, RowGroup } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import type { ClosingBooking } from '@/core/api/deletion';
 import { formatMoney } from '@/core/marketplace/money';
-import { formatDay } from '@/i18n/formats';
+import { dotted, formatDay } from '@/i18n/formats';
 
 export function ClosingBookings({ bookings }: { bookings: ClosingBooking[] }) {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function ClosingBookings({ bookings }: { bookings: ClosingBooking[] }) {
             key={booking.id}
             icon="ticket"
             title={booking.title}
-            detail={`${formatDay(booking.date)} · ${outcomeOf(booking)}`}
+            detail={dotted([formatDay(booking.date), outcomeOf(booking)])}
           />
         ))}
       </RowGroup>

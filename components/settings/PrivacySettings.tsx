@@ -1,22 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { RowGroup, SwitchRow } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
-import { useUser } from '@/hooks/useUser';
-import { refreshReads } from '@/services/queries';
-import { showFailure } from '@/services/toast';
-import { updateUser } from '@/stores/session';
+import { useUserSwitches } from '@/hooks/useUserSwitches';
 
 export function PrivacySettings() {
   const { t } = useTranslation();
-  const { mutate, variables, isPending } = useMutation({
-    mutationFn: updateUser,
-    onError: showFailure,
-    onSuccess: () => void refreshReads(),
-  });
-  // A switch moves at once, and moves back if the server does not take the change.
-  const shown = { ...useUser(), ...(isPending && variables) };
+  const { shown, change } = useUserSwitches();
   return (
     <Section title={t('settings.privacy.title')}>
       <RowGroup>
@@ -25,14 +15,14 @@ export function PrivacySettings() {
           title={t('settings.privacy.hide')}
           detail={t('settings.privacy.hideDetail')}
           value={!shown.leaderboardVisible}
-          onChange={(hidden) => mutate({ leaderboardVisible: !hidden })}
+          onChange={(hidden) => change({ leaderboardVisible: !hidden })}
         />
         <SwitchRow
           icon="journal"
           title={t('settings.privacy.share')}
           detail={t('settings.privacy.shareDetail')}
           value={shown.shareJournalByDefault}
-          onChange={(shareJournalByDefault) => mutate({ shareJournalByDefault })}
+          onChange={(shareJournalByDefault) => change({ shareJournalByDefault })}
         />
       </RowGroup>
     </Section>

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { TimelineItem } from '@/components/ui/TimelineItem';
 import type { BuilderLeg } from '@/hooks/useBuilder';
 import { useDistanceFormat } from '@/hooks/useDistanceFormat';
-import { formatDuration } from '@/i18n/formats';
+import { dotted, formatDuration } from '@/i18n/formats';
 
 /** The stretch of rail between two stops: how far, how long, and the stories on the way. */
 export function LegItem({ leg: { distanceM, durationS, clips } }: { leg: BuilderLeg }) {
@@ -22,11 +22,7 @@ export function LegItem({ leg: { distanceM, durationS, clips } }: { leg: Builder
     <TimelineItem>
       <Column gap="xs">
         <Text variant="label" color="textSoft">
-          {[
-            distance(distanceM),
-            formatDuration(durationS),
-            ...(clips.length > 0 ? [stories] : []),
-          ].join(' · ')}
+          {dotted([distance(distanceM), formatDuration(durationS), clips.length > 0 && stories])}
         </Text>
         {clips.map(({ id, title }) => (
           <Inline key={id}>

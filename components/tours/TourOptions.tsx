@@ -66,7 +66,7 @@ export function TourOptions({
         visible={isChoosingTime}
         title={t('tours.builder.leave')}
         onClose={closeTime}
-        footer={<Button label={t('tours.builder.done')} onPress={closeTime} />}
+        footer={<Button label={t('common.done')} onPress={closeTime} />}
       >
         <DateField
           label={t('tours.builder.leaveDate')}

@@ -8,16 +8,15 @@ type CardProps = {
   children: ReactNode;
   /** Makes the whole card one button, so it may hold no other control. */
   onPress?: () => void;
-  /** Read out in place of the card's text. */
-  label?: string;
+
   fill?: ColorName;
   style?: StyleProp<ViewStyle>;
 };
 
-export function Card({ children, onPress, label, fill = 'card', style }: CardProps) {
+export function Card({ children, onPress, fill = 'card', style }: CardProps) {
   const look = [styles.card, { backgroundColor: colors[fill] }, style];
   return onPress ? (
-    <Touchable onPress={onPress} aria-label={label} style={look}>
+    <Touchable onPress={onPress} style={look}>
       {children}
     </Touchable>
   ) : (

@@ -9,6 +9,7 @@ import { colors, radius, size, space, tones, type Tone } from '@/constants/theme
 
 type ChipProps = {
   label: string;
+  'aria-label'?: string;
   onPress: () => void;
   selected?: boolean;
   icon?: IconName;
@@ -16,13 +17,13 @@ type ChipProps = {
 };
 
 /** A filter or a quick choice. With `selected` it is a toggle. */
-export function Chip({ label, onPress, selected, icon, trailingIcon }: ChipProps) {
+export function Chip({ label, selected, icon, trailingIcon, ...press }: ChipProps) {
   const ink = selected ? 'onBrand' : 'brand';
   return (
     <Touchable
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      onPress={onPress}
+      {...press}
       style={styles.target}
     >
       <View style={[styles.chip, selected && styles.selected]}>

@@ -9,7 +9,7 @@ import { space } from '@/constants/theme';
 
 type Action = { label: string; onPress: () => void };
 
-type EmptyStateProps = {
+export type EmptyStateProps = {
   icon: IconName;
   title: string;
   message?: string;

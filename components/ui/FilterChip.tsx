@@ -33,7 +33,7 @@ export function FilterChip<Id extends string | number>({
       <OptionSheet<Id | typeof ANY>
         visible={isOpen}
         title={title}
-        options={[{ id: ANY, title: t('journal.filters.any') }, ...options]}
+        options={[{ id: ANY, title: t('common.any') }, ...options]}
         selectedId={value ?? ANY}
         onPick={(id) => onChange(id === ANY ? undefined : id)}
         onClose={() => setIsOpen(false)}

@@ -6,9 +6,11 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { NoAnswer } from '@/core/api/client';
 import { describeFailure } from '@/i18n/formats';
 
+/** What `useRead` or `usePages` returned. */
+export type Read<Data> = { data: Data | undefined; error: unknown; refetch: () => unknown };
+
 type LoadedProps<Data> = ComponentProps<typeof Skeleton> & {
-  /** What `useRead` or `usePages` returned. */
-  read: { data: Data | undefined; error: unknown; refetch: () => unknown };
+  read: Read<Data>;
   children: (data: Data) => ReactNode;
 };
 

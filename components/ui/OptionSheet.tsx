@@ -1,12 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Row, RowGroup } from '@/components/ui/Row';
-import { SearchField } from '@/components/ui/SearchField';
+import { SearchableList } from '@/components/ui/SearchableList';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
-import { space } from '@/constants/theme';
 import { foldText } from '@/core/text/fold';
 
 const SEARCH_FROM = 12;
@@ -52,23 +49,13 @@ export function OptionSheet<Id extends string | number>({
   const wanted = foldText(search.trim());
   return (
     <Sheet {...sheet} scroll={false}>
-      <View style={styles.search}>
-        <SearchField label={t('common.search')} value={search} onChange={setSearch} />
-      </View>
-      <FlatList
+      <SearchableList
+        label={t('common.search')}
+        search={search}
+        onSearch={setSearch}
         data={wanted ? options.filter(({ title }) => foldText(title).includes(wanted)) : options}
-        keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => rowFor(item)}
-        ListEmptyComponent={
-          <Text variant="secondary" centred>
-            {t('common.noMatches')}
-          </Text>
-        }
       />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
-});

@@ -13,10 +13,9 @@ type SearchFieldProps = {
   label: string;
   value: string;
   onChange: (text: string) => void;
-  autoFocus?: boolean;
 };
 
-export function SearchField({ label, value, onChange, autoFocus }: SearchFieldProps) {
+export function SearchField({ label, value, onChange }: SearchFieldProps) {
   const { t } = useTranslation();
   const isLocked = useTypingLocked();
   return (
@@ -29,7 +28,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
         value={value}
         onChangeText={onChange}
         editable={!isLocked}
-        autoFocus={autoFocus}
+
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

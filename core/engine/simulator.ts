@@ -7,7 +7,7 @@ const CLEAR_SKY_ACCURACY_M = 5;
 /** A phone's speedometer is far steadier than its position. */
 const SPEED_NOISE_MPS = 0.3;
 
-export type TripOptions = {
+type TripOptions = {
   startAt?: number;
   /** Without it, each leg is travelled at the router's average for it. */
   speedMps?: number;

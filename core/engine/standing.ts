@@ -17,6 +17,15 @@ export function stopOf(course: Course, stopId: string | undefined): Stop | undef
   return course.stops.find(({ id }) => id === stopId);
 }
 
+export function nextStop(course: Course, state: TourState): Stop | undefined {
+  return stopOf(course, currentLeg(state)?.toId);
+}
+
+/** Nothing sounds until the traveller resumes. */
+export function awaitsResume({ isPaused, story }: TourState): boolean {
+  return isPaused || story?.status === 'interrupted';
+}
+
 export function isOffRoute(state: TourState): boolean {
   return state.progress.strayFixes >= OFF_ROUTE_FIXES;
 }

@@ -1,6 +1,5 @@
 export const atlas = {
   title: 'My atlas',
-  seeAll: 'See all',
   fraction: '{{done}} of {{all}}',
   checkInNearby: 'Check in nearby',
   waiting_one: '{{count}} check-in is waiting to sync',
@@ -116,7 +115,7 @@ export const atlas = {
   },
   leaderboard: {
     title: 'Leaderboard',
-    regional: 'Regional rankings',
+    regional: 'Regional leaderboards',
     region: 'Region',
     period: 'Period',
     month: 'This month',
@@ -133,7 +132,10 @@ export const atlas = {
     noRegions: 'No regions are listed yet',
     emptyTitle: 'First place is free',
     empty: 'Check in at a winery in {{region}} to take it.',
-    unranked: 'Check in at a winery here to join this board.',
+    unranked: {
+      month: 'Check in at a winery here this month to join in.',
+      allTime: 'Check in at a winery here to join in.',
+    },
     hidden: 'You’re hidden, so you have no row and no rank.',
     visible: 'Show me on leaderboards',
   },

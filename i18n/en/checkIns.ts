@@ -19,7 +19,6 @@ export const checkIns = {
     title: 'You’re checked in',
     progress: '{{visited}} of {{listed}} in {{name}}',
     addWine: 'Add a wine',
-    done: 'Done',
   },
   tooFar: {
     title: 'Too far away',

@@ -25,8 +25,6 @@ export const concierge = {
     cancelled: 'Cancelled',
   },
   priority: 'Priority',
-  party_one: '1 person',
-  party_other: '{{count}} people',
   request: {
     title: 'Tasting',
     confirmed: 'Confirmed for {{time}}, local time',

@@ -12,7 +12,6 @@ export const journal = {
     rating: 'Rating',
     regionId: 'Region',
     wineryId: 'Winery',
-    any: 'Any',
     atLeast_one: '1 star or more',
     atLeast_other: '{{count}} stars or more',
   },

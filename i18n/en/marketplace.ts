@@ -1,7 +1,6 @@
 export const marketplace = {
   title: 'Guided tours',
   tour: 'Guided tour',
-  seeAll: 'See all',
   none: { title: 'No guided tours yet', message: 'Vetted local operators will show here.' },
   noMatches: { message: 'No tour here fits all of that.', action: 'Clear filters' },
   filters: {
@@ -15,8 +14,6 @@ export const marketplace = {
     duration: 'Duration',
     upTo: 'Up to {{limit}}',
   },
-  people_one: '1 person',
-  people_other: '{{count}} people',
   stops_one: '1 winery',
   stops_other: '{{count}} wineries',
   perPerson: 'per person',

@@ -118,7 +118,6 @@ export const player = {
     notReached: 'Not reached',
     upsell_one: 'Members hear {{count}} more story on this route.',
     upsell_other: 'Members hear {{count}} more stories on this route.',
-    done: 'Done',
     backToBuilder: 'Back to your tour',
     again: 'Plan it again',
   },

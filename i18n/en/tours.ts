@@ -56,7 +56,6 @@ export const tours = {
     leave: 'Set out',
     leaveDate: 'Day',
     leaveTime: 'Time at the wineries',
-    done: 'Done',
     route: 'Route',
     backAt: 'Back at {{name}}',
     start: 'Start tour',

@@ -2,10 +2,11 @@ import { setAudioModeAsync, setIsAudioActiveAsync, type InterruptionMode } from 
 import { Platform } from 'react-native';
 
 import { createSignal } from '@/services/signal';
+import { takeTurns } from '@/services/turns';
 
 const narrationStart = createSignal();
 const podcastStart = createSignal();
-let lastChange: Promise<unknown> = Promise.resolve();
+const inTurn = takeTurns();
 
 /** A podcast pauses itself on this. */
 export const onNarrationStart = narrationStart.on;
@@ -37,10 +38,4 @@ function setMode(interruptionMode: InterruptionMode): Promise<void> {
     playsInSilentMode: true,
     shouldPlayInBackground: true,
   });
-}
-
-function inTurn(change: () => Promise<void>): Promise<void> {
-  const done = lastChange.then(change);
-  lastChange = done.catch(() => {});
-  return done;
 }

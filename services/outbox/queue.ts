@@ -1,4 +1,5 @@
 import { isRefusal } from '@/core/refusal';
+import { takeTurns } from '@/services/turns';
 
 /** Signed out, timed out or too fast: no rule has spoken, so the write is kept and tried again. */
 const PASSING_STATUSES = [401, 408, 429];
@@ -54,7 +55,7 @@ export async function openQueue({ storage, accountId, kindNamed, onChange }: Que
   const stored = await Promise.all(keys.map((key) => storage.getItem(key)));
   let writes = stored.flatMap(readWrite);
   let lastPosition = parseInt(keys.at(-1)?.slice(prefix.length) ?? '0', 10);
-  let saving: Promise<unknown> = Promise.resolve();
+  const inTurn = takeTurns();
   let isOpen = true;
   const busyLanes = new Map<string, Promise<void>>();
   const watchers = new Map<string, (outcome: Outcome<unknown>) => void>();
@@ -125,9 +126,7 @@ export async function openQueue({ storage, accountId, kindNamed, onChange }: Que
     const key = `${prefix}${position}-${Math.random().toString(36).slice(2)}`;
     const write = { key, kind: kind.name, lane: kind.lane, payload };
     // Saves take turns, so that a quick one cannot overtake a slow one.
-    const saved = saving.then(() => storage.setItem(key, JSON.stringify(write)));
-    saving = saved.catch(() => {});
-    await saved;
+    await inTurn(() => storage.setItem(key, JSON.stringify(write)));
 
     const outcome = new Promise<Outcome<unknown>>((resolve) => watchers.set(key, resolve));
     void outcome.then(() => watchers.delete(key));

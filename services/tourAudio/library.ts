@@ -2,6 +2,7 @@ import { DAY_MS } from '@/core/time/zones';
 import { serverUrl } from '@/services/api';
 import { fileUri, listFiles, readText, removeFile, writeText } from '@/services/files';
 import { fetchVerified, type AudioFile } from '@/services/tourAudio/fetchVerified';
+import { takeTurns } from '@/services/turns';
 
 const FOLDER = 'tour-audio';
 const CLAIMS_FILE = 'tour/audio-claims-v1.json';
@@ -14,7 +15,7 @@ type Tour = { stopIds: string[]; clips: AudioFile[] };
 /** By choice of stops: the files that it needs, and until when. */
 type Claims = Record<string, { names: string[]; until: number }>;
 
-let lastChange: Promise<unknown> = Promise.resolve();
+const inTurn = takeTurns();
 
 /** The downloaded file, or else the signed link. */
 export async function audioUri(audio: AudioFile): Promise<string> {
@@ -106,7 +107,7 @@ function claim({ stopIds, clips }: Tour, keepMs: number): Promise<void> {
 }
 
 function changeClaims(change: (claims: Claims) => Claims): Promise<void> {
-  const done = lastChange.then(async () => {
+  return inTurn(async () => {
     const changed = change(JSON.parse((await readText(CLAIMS_FILE)) ?? '{}'));
     const live = Object.entries(changed).filter(([, { until }]) => until > Date.now());
     const needed = new Set(live.flatMap(([, { names }]) => names));
@@ -115,6 +116,4 @@ function changeClaims(change: (claims: Claims) => Claims): Promise<void> {
     );
     await writeText(CLAIMS_FILE, JSON.stringify(Object.fromEntries(live)));
   });
-  lastChange = done.catch(() => {});
-  return done;
 }

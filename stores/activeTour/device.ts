@@ -1,4 +1,4 @@
-import { currentLeg, stopOf } from '@/core/engine/standing';
+import { awaitsResume, currentLeg, stopOf } from '@/core/engine/standing';
 import { t } from '@/i18n';
 import { joinLockScreen, leaveLockScreen } from '@/services/audio/narration';
 import { keepScreenAwake, whenInForeground } from '@/services/foreground';
@@ -65,7 +65,7 @@ export function controlsFor({ plan, state }: ActiveTour): TourControls | null {
   }
   const name = stopOf(plan, state.visit?.stopId ?? currentLeg(state)?.toId)?.name ?? '';
   const title = t(state.visit ? 'player.atNamed' : 'player.nextNamed', { name });
-  if (state.isPaused || state.story?.status === 'interrupted') {
+  if (awaitsResume(state)) {
     return { look: 'paused', title, body: t('player.paused') };
   }
   const clip = plan.clips.find(({ id }) => id === state.story?.clipId);

@@ -46,3 +46,8 @@ function keepInStep(tour: ActiveTour, before: TourState): void {
   }
   showTourControls(controlsFor(tour));
 }
+
+/** A check-in tells the tour that its traveller has reached this winery. */
+export function markArrived(wineryId: string): void {
+  if (underWay()?.state.isPreview === false) dispatch({ type: 'arrived', stopId: wineryId });
+}

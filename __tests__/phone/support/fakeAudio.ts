@@ -7,7 +7,7 @@ type Status = {
 };
 type Handset = { os: 'ios' | 'android'; isVisible: boolean };
 
-export const CLIP_S = 30;
+const CLIP_S = 30;
 const SPEECH_S = 3;
 
 /** expo-audio and expo-speech, with the faults of the real modules. Each process gets its own. */

@@ -8,8 +8,7 @@ import { JournalFilters } from '@/components/journal/JournalFilters';
 import { AddButton } from '@/components/ui/AddButton';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { List } from '@/components/ui/List';
-import { Loaded } from '@/components/ui/Loaded';
+import { LoadedList } from '@/components/ui/LoadedList';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/theme';
@@ -51,32 +50,26 @@ export default function JournalTab() {
         <SearchField label={t('journal.search')} value={typed} onChange={setTyped} />
       </View>
       <JournalFilters filter={chosen} onChange={setChosen} />
-      <Loaded inset read={journal}>
-        {(entries) => (
-          <List
-            data={entries}
-            renderItem={({ item }) => <EntryCard entry={item} />}
-            onEndReached={journal.loadMore}
-            contentContainerStyle={styles.list}
-            ListHeaderComponent={
-              journal.searchedOnly ? (
-                <Banner
-                  tone="neutral"
-                  message={t('journal.searchedOnly', { count: journal.searchedOnly })}
-                />
-              ) : null
-            }
-            ListEmptyComponent={
-              <EmptyState
-                icon="search"
-                title={t('common.noMatches')}
-                message={t('journal.noMatches.message')}
-                quietAction={{ label: t('journal.noMatches.action'), onPress: showAll }}
-              />
-            }
-          />
-        )}
-      </Loaded>
+      <LoadedList
+        read={journal}
+        data={journal.data}
+        renderItem={({ item }) => <EntryCard entry={item} />}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          journal.searchedOnly ? (
+            <Banner
+              tone="neutral"
+              message={t('journal.searchedOnly', { count: journal.searchedOnly })}
+            />
+          ) : null
+        }
+        empty={{
+          icon: 'search',
+          title: t('common.noMatches'),
+          message: t('journal.noMatches.message'),
+          quietAction: { label: t('journal.noMatches.action'), onPress: showAll },
+        }}
+      />
       <AddButton label={t('journal.add')} onPress={addWine} />
     </Screen>
   );

@@ -11,8 +11,9 @@ import { space } from '@/constants/theme';
 export default function ToursTab() {
   const { t } = useTranslation();
   const kind = useLocalSearchParams().kind === 'guided' ? 'guided' : 'audio';
+  const bookings = { label: t('account.pages.bookings'), onPress: () => router.push('/bookings') };
   return (
-    <Screen title={t('common.tabs.tours')} scroll={false}>
+    <Screen title={t('common.tabs.tours')} right={{ icon: 'ticket', ...bookings }} scroll={false}>
       <View style={styles.kinds}>
         <Segmented
           label={t('tours.kinds.label')}

@@ -3,8 +3,9 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { Composer } from '@/components/concierge/Composer';
 import { RequestDetails } from '@/components/concierge/RequestDetails';
-import { Composer, Thread } from '@/components/concierge/Thread';
+import { Thread } from '@/components/concierge/Thread';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { space } from '@/constants/theme';
