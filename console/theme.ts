@@ -24,6 +24,9 @@ export const theme = createTheme({
   headings: { fontFamily: '"Source Serif 4", Georgia, serif', fontWeight: '600' },
   components: {
     Card: { defaultProps: { bg: palette.raised, withBorder: true, radius: 'lg' } },
+    SegmentedControl: {
+      defaultProps: { color: 'brand', bg: palette.pressed, withItemsBorders: false },
+    },
     Badge: { defaultProps: { variant: 'light' } },
     Table: {
       defaultProps: {

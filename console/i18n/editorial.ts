@@ -109,13 +109,6 @@ export const editorial = {
   form: {
     details: 'Details',
     history: 'History',
-    saved: 'Saved',
-    needed: 'Fill this in',
-    checkFields: 'Some fields need attention.',
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'What you changed here has not been saved.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
     metres: ' m',
   },
   map: {
@@ -138,7 +131,6 @@ export const editorial = {
     replace: 'Replace audio',
     limits: 'MP3, M4A or WAV, up to {{megabytes}} MB.',
     listen: 'Listen',
-    tooLarge: 'The file is larger than {{megabytes}} MB.',
   },
   bulk: {
     open: 'Upload in bulk',

@@ -15,6 +15,16 @@ export const shell = {
     timeout: 'The server took too long to answer. Try again.',
     serverFault: 'Something went wrong on our side. Try again in a moment.',
   },
+  form: {
+    saved: 'Saved',
+    needed: 'Fill this in',
+    checkFields: 'Some fields need attention.',
+    discardTitle: 'Discard your changes?',
+    discardMessage: 'What you changed here has not been saved.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+    tooLarge: 'The file is larger than {{megabytes}} MB.',
+  },
   roles: {
     agent: 'Concierge agent',
     operator: 'Tour operator',

@@ -6,16 +6,16 @@ import { Navigate, NavLink as RouterLink, Route, Routes } from 'react-router';
 
 import { call, setToken } from '@/console/api';
 import { Loading } from '@/console/components/Loaded';
-import { pages } from '@/console/shell/pages';
-import { NAV_GROUPS, type ConsolePage } from '@/console/shell/pageTypes';
+import { SECTIONS, type Section } from '@/console/shell/pages';
 import { endSession, type User } from '@/core/api/accounts';
 import { palette } from '@/core/look/palette';
 
 export function Frame({ user: { role, contact } }: { user: User }) {
   const { t } = useTranslation();
   const [isMenuOpen, menu] = useDisclosure();
-  const allowed = pages.filter(({ roles }) => role && roles.includes(role));
-  const home = allowed.find(({ nav }) => nav);
+  const sections = SECTIONS.filter(({ roles }) => role && roles.includes(role));
+  const allowed = sections.flatMap(({ pages }) => pages);
+  const [home] = allowed;
 
   return (
     <AppShell
@@ -52,7 +52,9 @@ export function Frame({ user: { role, contact } }: { user: User }) {
         style={{ overflowY: 'auto' }}
         onClick={menu.close}
       >
-        <Navigation allowed={allowed} />
+        {sections.map((section) => (
+          <Menu key={section.title} {...section} />
+        ))}
       </AppShell.Navbar>
       <AppShell.Main>
         <Suspense fallback={<Loading />}>
@@ -77,34 +79,28 @@ export function Frame({ user: { role, contact } }: { user: User }) {
   );
 }
 
-function Navigation({ allowed }: { allowed: ConsolePage[] }) {
+function Menu({ title, pages }: Section) {
   const { t } = useTranslation();
-  return NAV_GROUPS.map((group) => {
-    const links = allowed.flatMap(({ path, nav }) =>
-      nav?.group === group ? (
-        <NavLink
-          key={path}
-          component={RouterLink}
-          to={path}
-          label={t(nav.title)}
-          variant="filled"
-          bdrs="md"
-        />
-      ) : (
-        []
-      ),
-    );
-    return (
-      links.length > 0 && (
-        <div key={group}>
-          <Text size="xs" fw={700} tt="uppercase" c="gold" px="sm" pt="md" pb={4}>
-            {t(`shell.groups.${group}`)}
-          </Text>
-          {links}
-        </div>
-      )
-    );
-  });
+  return (
+    <div>
+      <Text size="xs" fw={700} tt="uppercase" c="gold" px="sm" pt="md" pb={4}>
+        {t(title)}
+      </Text>
+      {pages.map(
+        ({ path, title: label }) =>
+          label && (
+            <NavLink
+              key={path}
+              component={RouterLink}
+              to={path}
+              label={t(label)}
+              variant="filled"
+              bdrs="md"
+            />
+          ),
+      )}
+    </div>
+  );
 }
 
 function signOut(): void {

@@ -44,10 +44,15 @@ export async function prepareDeployment(postgresUrl: string) {
     disableReverseLookup: true,
     onRcptTo: ({ address }, _, answer) =>
       answer(address === UNKNOWN_MAILBOX ? new Error(`No mailbox ${address}`) : null),
-    async onData(message, { envelope }, done) {
-      const [, body = ''] = (await text(message)).split('\r\n\r\n');
-      sent.push({ to: envelope.rcptTo[0]?.address ?? '', text: body });
-      done();
+    onData(message, { envelope }, done) {
+      // Reading fails when the sender is killed half-way.
+      text(message).then((whole) => {
+        sent.push({
+          to: envelope.rcptTo[0]?.address ?? '',
+          text: whole.split('\r\n\r\n')[1] ?? '',
+        });
+        done();
+      }, done);
     },
   }).on('error', () => {});
   const sms = createServer(async (request, response) => {

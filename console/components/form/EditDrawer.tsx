@@ -32,7 +32,7 @@ export function EditDrawer<Values extends FieldValues>(props: EditDrawerProps<Va
   const form = useForm<FieldValues, unknown, Values>({
     defaultValues: initial,
     resolver: zodResolver(schema, {
-      error: ({ code }) => (code === 'invalid_type' ? t('editorial.form.needed') : undefined),
+      error: ({ code }) => (code === 'invalid_type' ? t('shell.form.needed') : undefined),
     }),
   });
   const { isDirty, isSubmitting, errors } = form.formState;
@@ -49,7 +49,7 @@ export function EditDrawer<Values extends FieldValues>(props: EditDrawerProps<Va
       return form.setError('root', { message: describeFailure(error) });
     }
     notifications.show({
-      message: t('editorial.form.saved'),
+      message: t('shell.form.saved'),
       withCloseButton: false,
       position: 'bottom-left',
     });
@@ -58,7 +58,7 @@ export function EditDrawer<Values extends FieldValues>(props: EditDrawerProps<Va
   }
 
   const problem =
-    errors.root?.message ?? (Object.keys(errors).length > 0 && t('editorial.form.checkFields'));
+    errors.root?.message ?? (Object.keys(errors).length > 0 && t('shell.form.checkFields'));
   return (
     <Drawer
       opened
@@ -107,10 +107,10 @@ export function EditDrawer<Values extends FieldValues>(props: EditDrawerProps<Va
       </FormProvider>
       {isAsking && (
         <Confirm
-          title={t('editorial.form.discardTitle')}
-          message={t('editorial.form.discardMessage')}
-          yes={t('editorial.form.discard')}
-          no={t('editorial.form.keepEditing')}
+          title={t('shell.form.discardTitle')}
+          message={t('shell.form.discardMessage')}
+          yes={t('shell.form.discard')}
+          no={t('shell.form.keepEditing')}
           onAnswer={(isYes) => (isYes ? onClose() : setAsking(false))}
         />
       )}

@@ -8,7 +8,7 @@ export function uploadForm(file: File, { uploadMaxBytes }: { uploadMaxBytes: num
     throw new Refusal(
       413,
       'tooLarge',
-      t('editorial.audio.tooLarge', { megabytes: uploadMaxBytes / MEGABYTE }),
+      t('shell.form.tooLarge', { megabytes: uploadMaxBytes / MEGABYTE }),
     );
   }
   const form = new FormData();

@@ -1,4 +1,4 @@
-import { Badge, Button, Card, Group, Text, Title } from '@mantine/core';
+import { Badge, Button, Card, Group, SegmentedControl, Text, Title } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
@@ -9,7 +9,6 @@ import { Empty, Page } from '@/console/components/Page';
 import { Paged } from '@/console/components/Paged';
 import { momentText } from '@/console/features/editorial/parts/formats';
 import { editLink } from '@/console/features/editorial/parts/links';
-import { Toggles } from '@/console/features/editorial/parts/status';
 import { listProblemReports, resolveProblemReport } from '@/core/api/editorialStaff';
 
 const STATES = ['open', 'resolved'] as const;
@@ -23,8 +22,8 @@ export default function ReportsPage() {
       title={t('editorial.reports.title')}
       intro={t('editorial.reports.intro')}
       actions={
-        <Toggles
-          label={t('editorial.fields.status')}
+        <SegmentedControl
+          aria-label={t('editorial.fields.status')}
           data={choicesOf(STATES, (each) => t(`editorial.reports.states.${each}`))}
           value={state}
           onChange={(picked) => setState(picked as ReportState)}

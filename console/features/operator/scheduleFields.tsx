@@ -49,7 +49,7 @@ export function WeeklyField() {
               size="xs"
               aria-label={t('operator.listings.time')}
               value={row.time}
-              error={!row.time && t('editorial.form.needed')}
+              error={!row.time && t('shell.form.needed')}
               onChange={({ target }) => change(rows.with(index, { ...row, time: target.value }))}
             />
             <Chip.Group

@@ -1,19 +1,9 @@
-import {
-  Badge,
-  Button,
-  Card,
-  Group,
-  Modal,
-  Progress,
-  Table,
-  Text,
-  Title,
-  VisuallyHidden,
-} from '@mantine/core';
+import { Badge, Button, Card, Progress, Table, Text, Title, VisuallyHidden } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWrite } from '@/console/api';
+import { Confirm } from '@/console/components/form/Confirm';
 import { Empty } from '@/console/components/Page';
 import { removeRoadFile, type RoadFile } from '@/core/api/roadsStaff';
 import { MEGABYTE } from '@/core/bytes';
@@ -31,11 +21,7 @@ export function RoadFiles({ files }: { files: RoadFile[] }) {
   const { t } = useTranslation();
   const [doomed, setDoomed] = useState<RoadFile>();
   const removal = useWrite(removeRoadFile, { success: t('roads.files.removed') });
-  const remove = ({ id }: RoadFile) =>
-    removal.mutate(
-      { params: { id } },
-      { onSuccess: () => setDoomed((asked) => (asked?.id === id ? undefined : asked)) },
-    );
+  const remove = ({ id }: RoadFile) => removal.mutate({ params: { id } });
   const rank = ({ status }: RoadFile) => STATUS_ORDER.indexOf(status);
 
   if (files.length === 0)
@@ -77,22 +63,16 @@ export function RoadFiles({ files }: { files: RoadFile[] }) {
         />
       </Table.ScrollContainer>
       {doomed && (
-        <Modal
-          opened
+        <Confirm
           title={t('roads.files.removeNamed', { name: doomed.name })}
-          closeButtonProps={{ 'aria-label': t('shell.close') }}
-          onClose={() => setDoomed(undefined)}
-        >
-          <Text>{t('roads.files.removeWarning')}</Text>
-          <Group justify="end" mt="md">
-            <Button variant="default" onClick={() => setDoomed(undefined)}>
-              {t('shell.cancel')}
-            </Button>
-            <Button color="danger" loading={removal.isPending} onClick={() => remove(doomed)}>
-              {t('roads.files.remove')}
-            </Button>
-          </Group>
-        </Modal>
+          message={t('roads.files.removeWarning')}
+          yes={t('roads.files.remove')}
+          no={t('shell.cancel')}
+          onAnswer={(isYes) => {
+            if (isYes) remove(doomed);
+            setDoomed(undefined);
+          }}
+        />
       )}
     </Card>
   );

@@ -1,4 +1,13 @@
-import { Button, Card, Group, Pagination, Select, Text, TextInput } from '@mantine/core';
+import {
+  Button,
+  Card,
+  Group,
+  Pagination,
+  SegmentedControl,
+  Select,
+  Text,
+  TextInput,
+} from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +20,6 @@ import { NEW_RECORD, useListAddress } from '@/console/features/editorial/parts/l
 import { RecordDrawer, type RecordEditor } from '@/console/features/editorial/parts/RecordDrawer';
 import { RecordTable, type Column } from '@/console/features/editorial/parts/RecordTable';
 import { useRegionChoices } from '@/console/features/editorial/parts/regionChoices';
-import { Toggles } from '@/console/features/editorial/parts/status';
 import { listRecords, RECORDS_PER_PAGE, type RecordKind } from '@/core/api/editorialStaff';
 import { PUBLICATION_STATES } from '@/core/catalogue/terms';
 
@@ -109,8 +117,8 @@ function Filters({ kind, total }: { kind: RecordKind; total?: number }) {
           onChange={(region) => set({ region, page: null })}
         />
       )}
-      <Toggles
-        label={t('editorial.fields.status')}
+      <SegmentedControl
+        aria-label={t('editorial.fields.status')}
         data={[
           { value: '', label: t('editorial.list.all') },
           ...choicesOf(PUBLICATION_STATES, (state) => t(`editorial.states.${state}`)),
