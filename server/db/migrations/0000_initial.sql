@@ -491,11 +491,16 @@ ALTER TABLE "clip_plays" ADD CONSTRAINT "clip_plays_tour_id_tours_id_fk" FOREIGN
 ALTER TABLE "tour_legs" ADD CONSTRAINT "tour_legs_tour_id_tours_id_fk" FOREIGN KEY ("tour_id") REFERENCES "public"."tours"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tours" ADD CONSTRAINT "tours_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "entitlements_user_id_index" ON "entitlements" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "entitlements_expires_at_id_index" ON "entitlements" USING btree ("expires_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_contact_hash_id_index" ON "sign_in_codes" USING btree ("contact_hash","id");--> statement-breakpoint
 CREATE INDEX "users_username_prefix" ON "users" USING btree ("username" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "users_role_index" ON "users" USING btree ("role") WHERE role is not null;--> statement-breakpoint
+CREATE INDEX "users_closed_at_index" ON "users" USING btree ("closed_at") WHERE closed_at is not null;--> statement-breakpoint
+CREATE INDEX "user_badges_badge_id_index" ON "user_badges" USING btree ("badge_id");--> statement-breakpoint
 CREATE INDEX "user_badges_check_in_id_index" ON "user_badges" USING btree ("check_in_id");--> statement-breakpoint
 CREATE INDEX "bookings_seats_index" ON "bookings" USING btree ("departure_id","status","hold_until","party_size");--> statement-breakpoint
+CREATE INDEX "bookings_calendar_index" ON "bookings" USING btree ("guided_tour_id","starts_at","departure_id","status","hold_until","party_size");--> statement-breakpoint
 CREATE INDEX "bookings_user_id_starts_at_id_index" ON "bookings" USING btree ("user_id","starts_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_operator_id_created_at_id_index" ON "bookings" USING btree ("operator_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_hold_until_index" ON "bookings" USING btree ("hold_until") WHERE status = 'pendingPayment';--> statement-breakpoint
@@ -515,17 +520,18 @@ CREATE UNIQUE INDEX "check_ins_one_a_day" ON "check_ins" USING btree ("user_id",
 CREATE INDEX "check_ins_shared" ON "check_ins" USING btree ("winery_id") WHERE not private;--> statement-breakpoint
 CREATE INDEX "concierge_messages_request_id_sequence_index" ON "concierge_messages" USING btree ("request_id","sequence");--> statement-breakpoint
 CREATE INDEX "concierge_requests_user_id_created_at_index" ON "concierge_requests" USING btree ("user_id","created_at");--> statement-breakpoint
-CREATE INDEX "concierge_requests_status_index" ON "concierge_requests" USING btree ("status");--> statement-breakpoint
+CREATE INDEX "concierge_queue" ON "concierge_requests" USING btree ((not priority),"date","created_at","id") WHERE "concierge_requests"."status" in ('submitted', 'inProgress');--> statement-breakpoint
 CREATE INDEX "concierge_requests_updated_at_id_index" ON "concierge_requests" USING btree ("updated_at","id");--> statement-breakpoint
 CREATE INDEX "concierge_requests_agent_id_index" ON "concierge_requests" USING btree ("agent_id");--> statement-breakpoint
 CREATE INDEX "catalogue_edits_record_id_at_index" ON "catalogue_edits" USING btree ("record_id","at");--> statement-breakpoint
-CREATE INDEX "catalogue_edits_at_id_index" ON "catalogue_edits" USING btree ("at","id");--> statement-breakpoint
+CREATE INDEX "catalogue_edits_at_id_index" ON "catalogue_edits" USING btree ("at","id") WHERE via <> 'content';--> statement-breakpoint
 CREATE INDEX "catalogue_edits_editor_id_index" ON "catalogue_edits" USING btree ("editor_id");--> statement-breakpoint
 CREATE INDEX "cheers_user_id_index" ON "cheers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "feed_items_actor_id_created_at_id_index" ON "feed_items" USING btree ("actor_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "friendships_user_b_index" ON "friendships" USING btree ("user_b");--> statement-breakpoint
 CREATE INDEX "journal_entries_user_id_created_at_id_index" ON "journal_entries" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "journal_entries_user_id_winery_id_index" ON "journal_entries" USING btree ("user_id","winery_id") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "journal_entries_photo_key_index" ON "journal_entries" USING btree ("photo_key");--> statement-breakpoint
 CREATE INDEX "journal_entries_deleted_at_index" ON "journal_entries" USING btree ("deleted_at");--> statement-breakpoint
 CREATE INDEX "photos_user_id_index" ON "photos" USING btree ("user_id");--> statement-breakpoint
@@ -538,6 +544,7 @@ CREATE INDEX "operators_region_id_index" ON "operators" USING btree ("region_id"
 CREATE INDEX "notices_due_at_index" ON "notices" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "notices_user_id_index" ON "notices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "problem_reports_created_at_id_index" ON "problem_reports" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "problem_reports_open" ON "problem_reports" USING btree ("created_at","id") WHERE resolved_at is null;--> statement-breakpoint
 CREATE INDEX "problem_reports_user_id_created_at_index" ON "problem_reports" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "tours_user_id_updated_at_id_index" ON "tours" USING btree ("user_id","updated_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tours_one_active" ON "tours" USING btree ("user_id") WHERE status = 'active';

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { STAFF_ROLES } from '@/core/accounts/roles';
@@ -23,7 +24,15 @@ export const users = pgTable(
     /** A closed account is hidden at once and erased later. */
     closedAt: instant(),
   },
-  (table) => [index('users_username_prefix').on(table.username.op('text_pattern_ops'))],
+  (table) => [
+    index('users_username_prefix').on(table.username.op('text_pattern_ops')),
+    index()
+      .on(table.role)
+      .where(sql`role is not null`),
+    index()
+      .on(table.closedAt)
+      .where(sql`closed_at is not null`),
+  ],
 );
 
 /** A column for rows that are erased together with their user. */
@@ -60,5 +69,5 @@ export const entitlements = pgTable(
     expiresAt: instant().notNull(),
     source: text({ enum: ['local', 'administrator'] }).notNull(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId), index().on(table.expiresAt, table.id)],
 );

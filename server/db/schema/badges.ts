@@ -29,5 +29,9 @@ export const userBadges = pgTable(
     /** The check-in whose answer announced it. Null for a badge that applied to past visits. */
     checkInId: uuid().references(() => checkIns.id, { onDelete: 'set null' }),
   },
-  (table) => [unique().on(table.userId, table.badgeId), index().on(table.checkInId)],
+  (table) => [
+    unique().on(table.userId, table.badgeId),
+    index().on(table.badgeId),
+    index().on(table.checkInId),
+  ],
 );

@@ -56,8 +56,16 @@ export const bookings = pgTable(
     rating: integer(),
   },
   (table) => [
-    // Holds every column that counting seats reads, so the count never touches the table.
+    // These two hold every column that counting seats reads, so a count never touches the table.
     index('bookings_seats_index').on(
+      table.departureId,
+      table.status,
+      table.holdUntil,
+      table.partySize,
+    ),
+    index('bookings_calendar_index').on(
+      table.guidedTourId,
+      table.startsAt,
       table.departureId,
       table.status,
       table.holdUntil,

@@ -1,6 +1,12 @@
+import { inArray, sql } from 'drizzle-orm';
 import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
-import { REQUEST_STATUSES, SENDER_ROLES, TIME_WINDOWS } from '@/core/concierge/rules';
+import {
+  OPEN_STATUSES,
+  REQUEST_STATUSES,
+  SENDER_ROLES,
+  TIME_WINDOWS,
+} from '@/core/concierge/rules';
 import { instant } from '@/server/db/columns';
 import { ownerId, users } from '@/server/db/schema/accounts';
 import { wineryId } from '@/server/db/schema/catalogue';
@@ -27,7 +33,9 @@ export const conciergeRequests = pgTable(
   },
   (table) => [
     index().on(table.userId, table.createdAt),
-    index().on(table.status),
+    index('concierge_queue')
+      .on(sql`(not priority)`, table.date, table.createdAt, table.id)
+      .where(inArray(table.status, [...OPEN_STATUSES]).inlineParams()),
     index().on(table.updatedAt, table.id),
     index().on(table.agentId),
   ],

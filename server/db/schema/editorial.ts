@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { RECORD_KINDS, type FieldChange } from '@/core/api/editorialStaff';
@@ -22,7 +23,9 @@ export const catalogueEdits = pgTable(
   },
   (table) => [
     index().on(table.recordId, table.at),
-    index().on(table.at, table.id),
+    index()
+      .on(table.at, table.id)
+      .where(sql`via <> 'content'`),
     index().on(table.editorId),
   ],
 );

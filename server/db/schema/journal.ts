@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { instant } from '@/server/db/columns';
@@ -36,6 +37,9 @@ export const journalEntries = pgTable(
   },
   (table) => [
     index().on(table.userId, table.createdAt, table.id),
+    index()
+      .on(table.userId, table.wineryId)
+      .where(sql`deleted_at is null`),
     index().on(table.photoKey),
     index().on(table.deletedAt),
   ],

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { PROBLEM_KINDS } from '@/core/catalogue/problems';
@@ -18,7 +19,13 @@ export const problemReports = pgTable(
     /** Null while it waits for an editor. */
     resolvedAt: instant(),
   },
-  (table) => [index().on(table.createdAt, table.id), index().on(table.userId, table.createdAt)],
+  (table) => [
+    index().on(table.createdAt, table.id),
+    index('problem_reports_open')
+      .on(table.createdAt, table.id)
+      .where(sql`resolved_at is null`),
+    index().on(table.userId, table.createdAt),
+  ],
 );
 
 export type ProblemReportRow = typeof problemReports.$inferSelect;

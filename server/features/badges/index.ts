@@ -1,4 +1,4 @@
-import { count, eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 
 import * as api from '@/core/api/badgesStaff';
 import { found } from '@/core/refusal';
@@ -14,10 +14,11 @@ export const badges: Feature = {
   routes: [
     route(api.listStaffBadges, async ({ db }) => ({
       items: await db
-        .select({ ...getTableColumns(badgeTable), holders: count(userBadges.userId) })
+        .select({
+          ...getTableColumns(badgeTable),
+          holders: db.$count(userBadges, eq(userBadges.badgeId, badgeTable.id)),
+        })
         .from(badgeTable)
-        .leftJoin(userBadges, eq(userBadges.badgeId, badgeTable.id))
-        .groupBy(badgeTable.id)
         .orderBy(badgeTable.ruleType, ...BADGE_ORDER),
     })),
     route(api.saveBadge, async (ctx, { params, body }) => {

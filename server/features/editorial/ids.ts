@@ -12,16 +12,16 @@ export function slugOf(...parts: string[]): string {
 }
 
 /** Hands out ids that nothing has yet: namesakes get `-2`, `-3` and so on. */
-export function idMaker(taken: Iterable<string>): (...parts: string[]) => string {
-  const used = new Set(taken);
+export function idMaker(taken: ReadonlyMap<string, unknown>): (...parts: string[]) => string {
+  const made = new Set<string>();
   const lastNumber = new Map<string, number>();
   return (...parts) => {
     const slug = slugOf(...parts) || 'untitled';
     let number = lastNumber.get(slug) ?? 1;
     let id = slug;
-    while (used.has(id)) id = `${slug}-${++number}`;
+    while (taken.has(id) || made.has(id)) id = `${slug}-${++number}`;
     lastNumber.set(slug, number);
-    used.add(id);
+    made.add(id);
     return id;
   };
 }

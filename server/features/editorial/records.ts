@@ -74,7 +74,7 @@ export function withNewId<Kind extends RecordKind>(
 ): Rows[Kind] {
   const record: AnyRow = { ...fields, ...UNSAVED, id: '' } as Rows[Kind];
   const parent = 'country' in record ? record.country : (record.regionId ?? 'podcast');
-  return { ...record, id: idMaker(catalogue[kind].keys())(parent, titleOf(record)) } as Rows[Kind];
+  return { ...record, id: idMaker(catalogue[kind])(parent, titleOf(record)) } as Rows[Kind];
 }
 
 export async function saveRecord<Kind extends RecordKind>(

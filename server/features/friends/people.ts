@@ -53,7 +53,8 @@ export async function findPeople(db: Db, userId: string, typed: string): Promise
         notInArray(users.id, blockers),
       ),
     )
-    .orderBy(sql`length(${users.username})`, users.username)
+    // The prefix index's own order, so a common prefix costs no more than a rare one.
+    .orderBy(sql`${users.username} using ~<~`)
     .limit(SEARCH_RESULTS);
   const known = new Map((await knownPeople(db, userId)).map((person) => [person.id, person]));
   return matches.map((match) => known.get(match.id) ?? { ...match, relation: 'none' });

@@ -6,13 +6,9 @@ import { foldText } from '@/core/text/fold';
 import type { Context } from '@/server/context';
 import { newestFirst } from '@/server/db/paging';
 import { journalEntries } from '@/server/db/schema/journal';
-import { perCatalogue, readCatalogue } from '@/server/features/catalogue/snapshot';
+import { readCatalogue } from '@/server/features/catalogue/snapshot';
 import { liveEntriesOf } from '@/server/features/journal/entries';
 import { wineryLabel, withWinery } from '@/server/features/journal/wineryLabel';
-
-const foldedWineries = perCatalogue(({ wineries }) =>
-  [...wineries.values()].map(({ id, regionId, name }) => ({ id, regionId, name: foldText(name) })),
-);
 
 export async function searchEntries(
   ctx: Context,
@@ -20,7 +16,9 @@ export async function searchEntries(
   { q, rating, regionId, wineryId, cursor }: JournalFilter & { cursor?: string },
 ) {
   const catalogue = await readCatalogue(ctx);
-  const wineries = foldedWineries(catalogue);
+  const words = searchWords(q);
+  // Only the journal's own: one common word may be in half the names of the catalogue.
+  const wineries = regionId || words.length > 0 ? await pinnedWineries(ctx, userId) : [];
   const paging = newestFirst(journalEntries.createdAt, journalEntries.id, cursor);
   const rows = await ctx.db
     .select()
@@ -32,11 +30,11 @@ export async function searchEntries(
         rating ? gte(journalEntries.rating, rating) : undefined,
         wineryId ? eq(journalEntries.wineryId, wineryId) : undefined,
         regionId ? pinnedTo(wineries.filter((winery) => winery.regionId === regionId)) : undefined,
-        ...searchWords(q).map((word) =>
+        ...words.map((word) =>
           or(
             // Unlike LIKE, strpos knows no wildcards.
             sql`strpos(${journalEntries.searchText}, ${word}) > 0`,
-            pinnedTo(wineries.filter(({ name }) => name.includes(word))),
+            pinnedTo(wineries.filter(({ name }) => foldText(name).includes(word))),
           ),
         ),
       ),
@@ -50,14 +48,16 @@ export async function searchEntries(
 }
 
 export async function wineriesInJournal(ctx: Context, userId: string): Promise<WineryLabel[]> {
+  return (await pinnedWineries(ctx, userId)).sort((a, b) => a.name.localeCompare(b.name));
+}
+
+async function pinnedWineries(ctx: Context, userId: string): Promise<WineryLabel[]> {
   const catalogue = await readCatalogue(ctx);
   const rows = await ctx.db
     .selectDistinct({ wineryId: journalEntries.wineryId })
     .from(journalEntries)
     .where(liveEntriesOf(userId));
-  return rows
-    .flatMap(({ wineryId }) => (wineryId ? [wineryLabel(catalogue, wineryId)] : []))
-    .sort((a, b) => a.name.localeCompare(b.name));
+  return rows.flatMap(({ wineryId }) => (wineryId ? [wineryLabel(catalogue, wineryId)] : []));
 }
 
 function pinnedTo(wineries: { id: string }[]) {

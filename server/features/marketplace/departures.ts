@@ -39,7 +39,9 @@ export function readWeek(ctx: Context, { id }: Operator, from: string) {
     gt(seatsTaken(ctx.now()), 0),
   );
   const isInWeek = between(departures.date, from, addDays(from, 6));
-  return selectDepartures(ctx, id, and(isInWeek, isOfInterest));
+  // Holds that week in any time zone, and lets the index skip a tour's years of history.
+  const isNearWeek = between(departures.startsAt, addDays(from, -1), addDays(from, 8));
+  return selectDepartures(ctx, id, and(isNearWeek, isInWeek, isOfInterest));
 }
 
 export function setSeats(ctx: Context, operatorId: string, id: string, seats: Seats) {

@@ -1,12 +1,13 @@
-import { and, arrayOverlaps, count, eq, sql, type SQL } from 'drizzle-orm';
+import { and, arrayOverlaps, count, eq, gt, sql, type SQL } from 'drizzle-orm';
 
 import type { Departure, GuidedTour, TourMatch } from '@/core/api/marketplace';
+import { salesCloseAt } from '@/core/marketplace/schedule';
 import { found } from '@/core/refusal';
 import { HOUR_MS } from '@/core/time/zones';
 import type { Context } from '@/server/context';
 import type { RegionRow } from '@/server/db/schema/catalogue';
 import { departures, guidedTours, operators } from '@/server/db/schema/marketplace';
-import { seatsLeft } from '@/server/features/bookings/seats';
+import { seatsLeft, seatsOffered, seatsTakenOnTour } from '@/server/features/bookings/seats';
 import { readCatalogue, type Catalogue } from '@/server/features/catalogue/snapshot';
 import { signedLink } from '@/server/features/files/links';
 import { processorFor } from '@/server/payments/processors';
@@ -27,38 +28,47 @@ export function sellingRegion(
   return region?.status === 'published' && processorFor(ctx, region.country) ? region : undefined;
 }
 
-type PackedDeparture = [id: string, date: string, startsAtMs: number, seatsLeft: number];
+type PackedDeparture = [id: string, date: string, startsAtMs: number, seatsOffered: number];
+
+/** A departure of the enclosing query's tour that can still be booked, if it has room. */
+const isOnSale = (now: string) => sql`
+  ${departures.guidedTourId} = ${guidedTours.id} and ${departures.status} = 'scheduled'
+  and ${departures.startsAt} > ${now}::timestamptz + make_interval(hours => ${guidedTours.cutoffHours})`;
 
 /** As one JSON value a tour: the drivers read that many times faster than a row a departure. */
 function departuresOnSale(now: string): SQL<PackedDeparture[] | null> {
-  const { id, date, startsAt, guidedTourId, status } = departures;
+  const { id, date, startsAt } = departures;
   const startsAtMs = sql`(date_part('epoch', ${startsAt}) * 1000)::bigint`;
   return sql`(
-    select json_agg(json_build_array(${id}, ${date}, ${startsAtMs}, ${seatsLeft(now)}) order by ${startsAt})
-    from ${departures}
-    where ${guidedTourId} = ${guidedTours.id} and ${status} = 'scheduled'
-      and ${startsAt} > ${now}::timestamptz + make_interval(hours => ${guidedTours.cutoffHours})
+    select json_agg(json_build_array(${id}, ${date}, ${startsAtMs}, ${seatsOffered}) order by ${startsAt})
+    from ${departures} where ${isOnSale(now)}
   )`;
 }
 
 async function readOffers(ctx: Context, which: SQL): Promise<GuidedTour[]> {
   const catalogue = await readCatalogue(ctx);
+  const now = ctx.now();
   const rows = await ctx.db
-    .select({ tour: guidedTours, operator: operators, packed: departuresOnSale(ctx.now()) })
+    .select({
+      tour: guidedTours,
+      operator: operators,
+      packed: departuresOnSale(now),
+      taken: seatsTakenOnTour(now),
+    })
     .from(guidedTours)
     .innerJoin(operators, eq(operators.id, guidedTours.operatorId))
     .where(and(which, isOnMarket))
     .orderBy(operators.name, guidedTours.title);
 
-  return rows.flatMap(({ tour, operator, packed }) => {
+  return rows.flatMap(({ tour, operator, packed, taken }) => {
     const region = sellingRegion(ctx, catalogue, operator.regionId);
     if (!region) return [];
-    const unpack = ([id, date, startsAtMs, left]: PackedDeparture): Departure => ({
+    const unpack = ([id, date, startsAtMs, offered]: PackedDeparture): Departure => ({
       id,
       date,
       startsAt: new Date(startsAtMs).toISOString(),
       salesCloseAt: new Date(startsAtMs - tour.cutoffHours * HOUR_MS).toISOString(),
-      seatsLeft: left,
+      seatsLeft: Math.max(0, offered - (taken?.[id] ?? 0)),
     });
     return {
       ...tour,
@@ -83,12 +93,38 @@ export async function readOffer(ctx: Context, id: string): Promise<GuidedTour> {
 }
 
 export async function readMatches(ctx: Context, stopIds: string[]): Promise<TourMatch[]> {
-  const offers = await readOffers(ctx, arrayOverlaps(guidedTours.stopIds, stopIds));
-  return offers
-    .flatMap((offer) => {
-      const departure = offer.departures.find((each) => each.seatsLeft > 0);
-      const sharedStops = offer.stopIds.filter((id) => stopIds.includes(id)).length;
-      return departure ? { ...offer, guidedTourId: offer.id, sharedStops, departure } : [];
+  const catalogue = await readCatalogue(ctx);
+  const now = ctx.now();
+  const { id, date, startsAt } = departures;
+  const next = ctx.db
+    .select({ id, date, startsAt, seatsLeft: seatsLeft(now).as('seats_left') })
+    .from(departures)
+    .where(and(isOnSale(now), gt(seatsLeft(now), 0)))
+    .orderBy(startsAt)
+    .limit(1)
+    .as('next');
+  const rows = await ctx.db
+    .select()
+    .from(guidedTours)
+    .innerJoin(operators, eq(operators.id, guidedTours.operatorId))
+    .crossJoinLateral(next)
+    .where(and(arrayOverlaps(guidedTours.stopIds, stopIds), isOnMarket))
+    .orderBy(operators.name, guidedTours.title);
+
+  return rows
+    .flatMap(({ guided_tours: tour, operators: operator, next: departure }) => {
+      const region = sellingRegion(ctx, catalogue, operator.regionId);
+      if (!region) return [];
+      return {
+        ...tour,
+        guidedTourId: tour.id,
+        timeZone: region.timeZone,
+        sharedStops: tour.stopIds.filter((stop) => stopIds.includes(stop)).length,
+        departure: {
+          ...departure,
+          salesCloseAt: salesCloseAt(departure.startsAt, tour.cutoffHours),
+        },
+      };
     })
     .sort(
       (a, b) =>

@@ -24,7 +24,7 @@ export function planRegions(
   { status, keepIds }: PlanOptions,
 ): Plan {
   const keys = titles.map(titleKey);
-  const makeId = idMaker(catalogue.regions.keys());
+  const makeId = idMaker(catalogue.regions);
   const firstRows = new Map<string, number>();
   const changes: Plan['changes'] = [];
 

@@ -49,14 +49,15 @@ export function planWineries(
   });
 
   const { matches, claimedIds } = matchWineries(catalogue, candidates);
-  const makeId = idMaker(catalogue.wineries.keys());
+  const makeId = idMaker(catalogue.wineries);
   /** An editor may have renamed and moved a winery beyond recognition, but its id still tells. */
   const keptUnder = (id: string) =>
     keepIds?.has(id) && !claimedIds.has(id) ? catalogue.wineries.get(id) : undefined;
 
+  const regionIds = new Set(candidates.map(({ region }) => region.id));
   const unclaimedNames = new Set(
     [...catalogue.wineries.values()]
-      .filter(({ id }) => !claimedIds.has(id))
+      .filter(({ id, regionId }) => regionIds.has(regionId) && !claimedIds.has(id))
       .map(({ regionId, name }) => `${regionId} ${nameKey(name)}`),
   );
 

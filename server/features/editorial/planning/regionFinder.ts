@@ -1,4 +1,4 @@
-import { groupBy } from '@/core/collections';
+import { groupBy, weakMemo } from '@/core/collections';
 import { metresBetween, type Position } from '@/core/geo/distance';
 import { isWithinRings } from '@/core/geo/outline';
 import { boxAround, boxesOverlap, polygonsOf } from '@/core/maps/box';
@@ -13,15 +13,16 @@ const clamp = (value: number, min: number, max: number) => Math.min(Math.max(val
 
 export type RegionFinder = ReturnType<typeof regionFinder>;
 
+/** A row outlives changes to other records, so an edit walks only the outline that it changed. */
+const shapeOf = weakMemo((region: RegionRow) => {
+  const rings = polygonsOf(region.bounds).flat();
+  const box = boxAround(rings.flat());
+  const [west, south, east, north] = box;
+  return { region, rings, box, size: (north - south) * (east - west) };
+});
+
 export const regionFinder = perCatalogue((catalogue) => {
-  const shapes = [...catalogue.regions.values()]
-    .map((region) => {
-      const rings = polygonsOf(region.bounds).flat();
-      const box = boxAround(rings.flat());
-      const [west, south, east, north] = box;
-      return { region, rings, box, size: (north - south) * (east - west) };
-    })
-    .sort((a, b) => a.size - b.size);
+  const shapes = [...catalogue.regions.values()].map(shapeOf).sort((a, b) => a.size - b.size);
   const boxes = new Map(shapes.map(({ region, box }) => [region.id, box]));
   const byName = groupBy(
     shapes.map(({ region }) => region),
