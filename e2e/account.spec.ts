@@ -63,7 +63,7 @@ test('settings take effect, and deleting the account signs it out', async ({ new
   await page.getByLabel('Name', { exact: true }).fill('Renamed Traveller');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('button', { name: 'Renamed Traveller' })).toBeVisible();
-  expect((await call(getMe)).shareJournalByDefault).toBe(true);
+  await expect.poll(() => call(getMe)).toMatchObject({ shareJournalByDefault: true });
 
   await page.getByRole('button', { name: 'Delete account' }).click();
   await page.getByRole('button', { name: 'Delete my account' }).click();

@@ -8,6 +8,7 @@ import { found } from '@/core/refusal';
 import { DAY_MS, isoAfter } from '@/core/time/zones';
 
 import { expect, test, type Traveller } from './support/fixtures';
+import { loseSignal } from './support/signal';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 
@@ -40,9 +41,11 @@ test('Acceptance check 10: three seats at 9,500 are paid with a test card', asyn
   await page.getByRole('radio', { name: 'Up to NZ$95' }).click();
   await expect(button(page, /Long Lunch/)).toBeHidden();
   await button(page, /Cellar Door Half Day/).click();
+  // Not today's, whose sales may close meanwhile, and not as far ahead as the operator's tests book.
+  await button(page, 'Next month').click();
   await page
     .getByRole('radio', { name: /seats left/ })
-    .last()
+    .nth(2)
     .click();
   await button(page, 'Increase Party size').click();
   await expect(page.getByText('NZ$285')).toBeVisible();
@@ -77,10 +80,7 @@ test('a hold is paid after reopening the app, its ticket works offline, and canc
   await button(page, 'Add to calendar').click();
   expect((await download).suggestedFilename()).toBe('guided-tour.ics');
 
-  await page.route(
-    ({ pathname }) => !pathname.startsWith('/app/'),
-    (route) => route.abort(),
-  );
+  await loseSignal(page);
   await page.reload();
   await expect(page.getByRole('status').getByText('You’re offline')).toBeVisible();
   await expect(page.getByRole('heading', { name: title })).toBeVisible();

@@ -9,6 +9,7 @@ import { createCheckIn } from '@/core/api/checkIns';
 import { moveBy } from '@/core/geo/distance';
 
 import { expect, test, type Traveller } from './support/fixtures';
+import { loseSignal } from './support/signal';
 
 const CLOUDY_BAY = 'nz-marlborough-cloudy-bay-winery';
 
@@ -54,8 +55,7 @@ test('Acceptance check 5: an offline check-in syncs with its original time, pin 
   const { page } = traveller;
   await standNearCloudyBay(traveller, 50);
   await expect(page.getByText(/\d check-in|No check-ins/)).toBeVisible();
-  const isApi = (url: URL) => !url.pathname.startsWith('/app/');
-  await page.route(isApi, (route) => route.abort());
+  await loseSignal(page);
   await button(page, 'Check in').click();
   await expect(heading(page, 'You’re checked in')).toBeVisible();
   const madeBy = Date.now();
@@ -64,7 +64,7 @@ test('Acceptance check 5: an offline check-in syncs with its original time, pin 
   await page.goto('/app/atlas');
   await expect(page.getByText('1 check-in is waiting to sync')).toBeVisible();
   expect(await savedCheckIns(traveller)).toEqual([]);
-  await page.unroute(isApi);
+  await page.unrouteAll();
 
   await expect(button(page, /^First Door, earned on/)).toBeVisible();
   await expect(page.getByText('waiting to sync')).toBeHidden();
@@ -90,7 +90,7 @@ test('Acceptance check 6: a second check-in on the same day is refused', async (
 
 test('Acceptance check 12: a hidden traveller leaves the leaderboard', async ({ newTraveller }) => {
   const [shy, other] = [await newTraveller(), await newTraveller()];
-  await haveVisitedCloudyBay(shy);
+  await Promise.all([shy, other].map(haveVisitedCloudyBay));
   const address = '/app/leaderboard?regionId=nz-marlborough';
   const shyRow = other.page.getByText(`@${shy.user.username}`);
   await other.page.goto(address);

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { listRegions } from '@/core/api/catalogue';
 
 import { expect, test } from './support/fixtures';
+import { loseSignal } from './support/signal';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const search = (page: Page) => page.getByLabel(/^Search [\d,]+ wineries/);
@@ -71,10 +72,7 @@ test('the list shows the catalogue’s own count, filters it, and works offline'
   await page.getByRole('checkbox', { name: 'Nearest first' }).click();
   await expect(button(page, /\d\skm/).first()).toContainText('Marlborough');
 
-  await page.route(
-    (url) => !url.pathname.startsWith('/app/'),
-    (route) => route.abort(),
-  );
+  await loseSignal(page);
   await page.reload();
   await expect(page.getByText('You’re offline')).toBeVisible();
   await button(page, 'Show the list').click();

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { addEntry } from '@/core/api/journal';
 
 import { expect, test } from './support/fixtures';
+import { loseSignal } from './support/signal';
 
 test('Acceptance check 8: a friend sees an entry only once it is shared, and cheers it', async ({
   newTraveller,
@@ -44,10 +45,7 @@ test('the feed shows what was saved, with a banner, when the signal goes', async
   const { page } = await newTraveller();
   await page.goto('/app/feed');
   await expect(page.getByText('Sam Sample').first()).toBeVisible();
-  await page.route(
-    ({ pathname }) => !pathname.startsWith('/app/'),
-    (route) => route.abort(),
-  );
+  await loseSignal(page);
   await page.reload();
   await expect(page.getByRole('status').getByText('You’re offline')).toBeVisible();
   await expect(page.getByText('Sam Sample').first()).toBeVisible();

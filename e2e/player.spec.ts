@@ -107,6 +107,29 @@ test('a preview is heard within seconds and spends no start', async ({ newTravel
   expect((await call(getAllowance)).startsLeft).toBe(3);
 });
 
+test('a play that is paused before it sounds is no error, and other aborts still are', async ({
+  newTraveller,
+}) => {
+  const { page } = await newTraveller();
+  await page.goto('/app/podcasts');
+  await expect(page.getByRole('heading', { name: 'Podcasts' })).toBeVisible();
+  const isOtherAbortReported = await page.evaluate(async () => {
+    const audio = new Audio('/health');
+    const playing = audio.play();
+    audio.pause();
+    await playing;
+    const reason = new DOMException('Something else', 'AbortError');
+    return dispatchEvent(
+      new PromiseRejectionEvent('unhandledrejection', {
+        promise: playing,
+        reason,
+        cancelable: true,
+      }),
+    );
+  });
+  expect(isOtherAbortReported).toBe(true);
+});
+
 test('a damaged download blocks Start with a retry, and a reload resumes the tour', async ({
   newTraveller,
 }) => {

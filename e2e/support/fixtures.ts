@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import {
   test as base,
   expect,
@@ -7,9 +9,13 @@ import {
 
 import { signInToDemo } from '@/__tests__/server/support/demoUser';
 import type { StaffRole } from '@/core/accounts/roles';
+import { addDays, instantAt, localDate, MINUTE_MS } from '@/core/time/zones';
 
 const BLENHEIM = { latitude: -41.5134, longitude: 173.9612, accuracy: 10 };
 const DESKTOP = { width: 1280, height: 860 };
+/** Days turn at the winery, and the leaderboard's month in UTC. */
+const ZONES = ['Pacific/Auckland', 'UTC'];
+const MIDNIGHT_MARGIN_MS = 2 * MINUTE_MS;
 
 export const demoUrl = () => process.env.DEMO_URL ?? '';
 
@@ -36,6 +42,8 @@ async function asStaff(open: Opener, role: StaffRole) {
 export type Traveller = Awaited<ReturnType<typeof asTraveller>>;
 
 type Fixtures = {
+  /** The demo runs on the real clock, so a test that would straddle midnight waits for it. */
+  oneDay: void;
   openBrowser: Opener;
   /** A new signed-in user in a browser of their own, in Blenheim. Go to `/app/…` yourself. */
   newTraveller: (options?: BrowserContextOptions) => Promise<Traveller>;
@@ -46,6 +54,18 @@ type Fixtures = {
 export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads fixtures from this pattern
   baseURL: ({}, use) => use(demoUrl()),
+  oneDay: [
+    // eslint-disable-next-line no-empty-pattern -- as above
+    async ({}, use) => {
+      for (const zone of ZONES) {
+        const tomorrow = addDays(localDate(Date.now(), zone), 1);
+        const leftMs = instantAt(tomorrow, '00:00', zone).getTime() - Date.now();
+        if (leftMs < MIDNIGHT_MARGIN_MS) await setTimeout(leftMs + 1);
+      }
+      await use();
+    },
+    { auto: true, timeout: 2 * MIDNIGHT_MARGIN_MS },
+  ],
   async openBrowser({ browser }, use) {
     const contexts: BrowserContext[] = [];
     const crashes: string[] = [];
