@@ -1,6 +1,12 @@
+// Expo compiles this file alone. tsx lets it import the rest of the project.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
-const BRAND = '#244E39';
+import { APP_SCHEME } from './core/bookings/links';
+import { palette } from './core/look/palette';
+
+const BRAND = palette.brand;
 const APP_ID = process.env.APP_ID ?? 'app.winetourguide';
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
@@ -9,10 +15,10 @@ const config: ExpoConfig = {
   name: 'Wine Tour Guide',
   slug: 'wine-tour-guide',
   version: '1.0.0',
-  scheme: 'winetourguide',
+  scheme: APP_SCHEME,
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  backgroundColor: '#F5EEDD',
+  backgroundColor: palette.page,
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
