@@ -37,7 +37,8 @@ export function formatMoment(moment: Moment, style: DateStyle, timeZone?: string
   const formatter =
     dateFormatters.get(key) ?? new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone });
   dateFormatters.set(key, formatter);
-  return formatter.format(new Date(moment));
+  // A time stays on one line with its "am" or "pm".
+  return formatter.format(new Date(moment)).replace(/(:\d\d) /, '$1\u00a0');
 }
 
 /** A YYYY-MM-DD calendar date, the same in every zone. */

@@ -3,7 +3,8 @@ import Toast from 'react-native-toast-message';
 import { describeFailure } from '@/i18n/formats';
 import { haptic } from '@/services/haptics';
 
-const TOAST_MS = 4500;
+/** An Undo has to be read, and then reached. */
+const TOAST_MS = { plain: 4500, withAction: 9000 };
 
 export type ToastAction = { label: string; onPress: () => void };
 
@@ -11,7 +12,7 @@ let showing: { text: string; action?: ToastAction; until: number } | undefined;
 
 /** One at a time: a new toast replaces the last. */
 export function showToast(text: string, action?: ToastAction): void {
-  showing = { text, action, until: Date.now() + TOAST_MS };
+  showing = { text, action, until: Date.now() + TOAST_MS[action ? 'withAction' : 'plain'] };
   presentToast();
 }
 

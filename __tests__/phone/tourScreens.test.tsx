@@ -3,10 +3,12 @@ import { router } from 'expo-router';
 
 import TourBuilder from '@/app/(main)/tour/builder';
 import TourPlayer from '@/app/(main)/tour/player';
+import { space } from '@/constants/theme';
 import { getCatalogueChanges } from '@/core/api/catalogue';
 import { planTour } from '@/core/api/tours';
 import { advance, beginTour } from '@/core/engine/advance';
 import { DAY_MS } from '@/core/time/zones';
+import { showToast } from '@/services/toast';
 import { useActiveTour } from '@/stores/activeTour/store';
 import { useCatalogueStore } from '@/stores/catalogue';
 import { newDraft, useDraft } from '@/stores/draft';
@@ -100,4 +102,13 @@ it('shows the leg in the player, and locks typing above 10 km/h', async () => {
   expect(search().props.editable).toBe(false);
   act(() => travelAt(9));
   expect(search().props.editable).toBe(true);
+});
+
+it('lifts a toast over the player’s controls', async () => {
+  travelAt(0);
+  open('/tour/player');
+  const height = 140;
+  fireEvent(await screen.findByTestId('footer'), 'layout', { nativeEvent: { layout: { height } } });
+  act(() => showToast('Saved'));
+  expect(await screen.findByTestId('toast')).toHaveStyle({ marginBottom: height + space.md });
 });

@@ -35,7 +35,13 @@ export function VisitSheet({ visit, onClose }: { visit: Visit; onClose: () => vo
       <VisitNotes visit={visit} />
       <RowGroup>
         <Row icon="pin" title={t('atlas.timeline.openWinery')} onPress={openWinery} />
-        <Row icon="delete" tone="danger" title={t('atlas.timeline.delete')} onPress={remove} />
+        <Row
+          icon="delete"
+          tone="danger"
+          title={t('atlas.timeline.delete')}
+          trailing={false}
+          onPress={remove}
+        />
       </RowGroup>
     </Sheet>
   );

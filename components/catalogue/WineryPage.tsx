@@ -58,13 +58,9 @@ export function WineryPage({ winery, region }: { winery: Winery; region: Region 
       {listed ? (
         <Column>
           <CheckInButton wineryId={id} />
-          <Inline align="flex-start">
-            <Column grow>
-              <BookTastingButton wineryId={id} />
-            </Column>
-            <Column grow>
-              <SaveForLaterButton wineryId={id} />
-            </Column>
+          <Inline wrap>
+            <BookTastingButton wineryId={id} />
+            <SaveForLaterButton wineryId={id} />
           </Inline>
           {!routable && (
             <Banner icon="route" tone="neutral" message={t('explore.winery.offRoad')} />

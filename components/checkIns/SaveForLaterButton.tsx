@@ -14,6 +14,7 @@ export function SaveForLaterButton({ wineryId }: { wineryId: string }) {
 
   return (
     <Button
+      grow
       kind="secondary"
       icon={isSaved ? ['bookmark.fill', 'bookmark_added'] : 'bookmark'}
       label={t(isSaved ? 'checkIns.savedForLater' : 'checkIns.saveForLater')}

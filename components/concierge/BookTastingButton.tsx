@@ -7,6 +7,7 @@ export function BookTastingButton({ wineryId }: { wineryId: string }) {
   const { t } = useTranslation();
   return (
     <Button
+      grow
       kind="secondary"
       icon="concierge"
       label={t('concierge.book')}

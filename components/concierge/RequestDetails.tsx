@@ -41,7 +41,7 @@ export function RequestDetails({ request }: { request: TastingRequest }) {
       {isOpenRequest(request) && (
         <Button
           compact
-          kind="danger"
+          kind="secondary"
           label={t('concierge.request.cancel')}
           busy={cancel.isPending}
           onPress={askToCancel}

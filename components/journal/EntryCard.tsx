@@ -28,14 +28,14 @@ export function EntryCard({ entry }: { entry: LocalEntry }) {
 export function EntrySummary({ entry, children }: { entry: LocalEntry; children?: ReactNode }) {
   const { t } = useTranslation();
   const { wineName, vintage, varietal, winery, rating } = entry;
-  const origin = dotted([vintage, varietal, winery?.name]);
+  const origin = dotted([vintage, varietal]);
   return (
     <Inline gap="md" align="flex-start">
       <EntryPhoto entry={entry} side={size.thumbnail} />
       <Column grow gap="xxs">
         <Inline align="flex-start">
           <Column grow>
-            <Text variant="name" numberOfLines={2}>
+            <Text variant="name" numberOfLines={3}>
               {wineName}
             </Text>
           </Column>
@@ -48,6 +48,11 @@ export function EntrySummary({ entry, children }: { entry: LocalEntry; children?
             {origin}
           </Text>
         ) : null}
+        {winery && (
+          <Text variant="secondary" numberOfLines={2}>
+            {winery.name}
+          </Text>
+        )}
         <Stars rating={rating} />
         {children}
       </Column>

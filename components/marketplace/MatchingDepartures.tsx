@@ -25,8 +25,9 @@ export function MatchingDepartures({ stopIds }: { stopIds: readonly string[] }) 
           ({ guidedTourId: id, title, sharedStops, departure, timeZone, priceMinor, currency }) => (
             <Row
               key={id}
-              icon="bus"
-              title={`${title} · ${formatMoney(priceMinor, currency)}`}
+
+              title={title}
+              value={formatMoney(priceMinor, currency)}
               detail={t('marketplace.matching.line', {
                 shared: sharedStops,
                 stops: stopIds.length,

@@ -7,9 +7,9 @@ import type { GuidedTour } from '@/core/api/marketplace';
 import { serverUrl } from '@/services/api';
 
 const SCENES = [
-  { sky: colors.goldWash, sun: colors.gold, sunX: 280, hills: colors.brand },
-  { sky: colors.brandWash, sun: colors.raised, sunX: 70, hills: colors.brand },
-  { sky: colors.wineWash, sun: colors.gold, sunX: 190, hills: colors.wine },
+  { sky: colors.goldWash, sun: colors.gold, hills: colors.brand },
+  { sky: colors.brandWash, sun: colors.raised, hills: colors.brand },
+  { sky: colors.wineWash, sun: colors.gold, hills: colors.wine },
 ] as const;
 
 const VINE_ROWS = Array.from(
@@ -25,7 +25,10 @@ export function TourPicture({
   tour: GuidedTour;
   height: number;
 }) {
-  const { sky, sun, sunX, hills } = SCENES[title.length % SCENES.length] ?? SCENES[0];
+  // The title picks the scene, so that neighbours in a list differ and each keeps its own.
+  const seed = [...title].reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
+  const { sky, sun, hills } = SCENES[seed % SCENES.length] ?? SCENES[0];
+  const sunX = 50 + (seed % 260);
   return (
     <View aria-hidden style={[styles.frame, { height }]}>
       <Svg width="100%" height="100%" viewBox="0 0 360 160" preserveAspectRatio="xMidYMid slice">

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/Button';
 import { Inline } from '@/components/ui/Layout';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
+import { TextButton } from '@/components/ui/TextButton';
 import { isWayHome } from '@/core/engine/itinerary';
 import { hasHeard, stopOf } from '@/core/engine/standing';
 import type { Happening } from '@/core/engine/types';
@@ -37,17 +37,17 @@ export function StopsSheet({
             const name = stopOf(plan, stopId)?.name ?? '';
             const canGoNext = ahead > 0 && !isWayHome(state, state.legIndex + ahead);
             const changes = !state.isPreview && (
-              <Inline gap="xxs">
+              <Inline>
                 {canGoNext && (
-                  <IconButton
-                    icon="up"
-                    label={t('player.actions.goNextNamed', { name })}
+                  <TextButton
+                    label={t('player.actions.goNextInShort')}
+                    aria-label={t('player.actions.goNextNamed', { name })}
                     onPress={closeAnd({ type: 'visitNext', stopId })}
                   />
                 )}
-                <IconButton
-                  icon="skip"
-                  label={t('player.actions.skipNamed', { name })}
+                <TextButton
+                  label={t('player.actions.skip')}
+                  aria-label={t('player.actions.skipNamed', { name })}
                   onPress={closeAnd({ type: 'skipStop', stopId })}
                 />
               </Inline>

@@ -21,6 +21,7 @@ export function AudioToursHome() {
   const { t } = useTranslation();
   const [isFindingLoop, setIsFindingLoop] = useState(false);
   const draftId = useDraft((draft) => draft.id);
+  const hasDraft = useDraft((draft) => draft.stopIds.length > 0);
   const tours = usePages(listTours);
 
   function beginAnother() {
@@ -39,13 +40,15 @@ export function AudioToursHome() {
             <ActiveTourCard />
             <DraftCard />
             <Inline>
-              <Button
-                grow
-                kind="secondary"
-                icon="add"
-                label={t('tours.home.newTour')}
-                onPress={beginAnother}
-              />
+              {hasDraft && (
+                <Button
+                  grow
+                  kind="secondary"
+                  icon="add"
+                  label={t('tours.home.newTour')}
+                  onPress={beginAnother}
+                />
+              )}
               <Button
                 grow
                 kind="secondary"

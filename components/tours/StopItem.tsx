@@ -43,12 +43,12 @@ export function StopItem({
           <Touchable aria-label={label} onPress={onPress} style={styles.words}>
             <Text variant="name">{name}</Text>
             {door && (
-              <Text variant="caption">
-                {times} ·{' '}
+              <>
+                <Text variant="caption">{times}</Text>
                 <Text variant="caption" color={door.color}>
                   {door.text}
                 </Text>
-              </Text>
+              </>
             )}
           </Touchable>
           {/* Screen readers and keyboards reorder from the stop's sheet instead. */}

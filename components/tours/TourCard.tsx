@@ -40,7 +40,7 @@ export function TourCard({ tour }: { tour: Tour }) {
   const facts = [
     formatMoment(tour.startedAt ?? tour.updatedAt, 'date'),
     t('tours.stops', { count: stopIds.length }),
-    tour.totalDistanceM > 0 && distance(tour.totalDistanceM),
+    tour.totalDistanceM > 0 && distance(tour.totalDistanceM, Math.ceil),
   ];
 
   function edit() {

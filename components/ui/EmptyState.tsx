@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
+import { IconDisc } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
 import { space } from '@/constants/theme';
+
+const DISC = 76;
 
 type Action = { label: string; onPress: () => void };
 
@@ -20,7 +22,7 @@ export type EmptyStateProps = {
 export function EmptyState({ icon, title, message, action, quietAction }: EmptyStateProps) {
   return (
     <Column align="center" gap="md" style={styles.frame}>
-      <Icon name={icon} size={44} />
+      <IconDisc name={icon} tone="gold" size={DISC} />
       <Text role="heading" aria-level={2} variant="subheading" centred>
         {title}
       </Text>

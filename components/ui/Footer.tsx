@@ -16,6 +16,7 @@ export function Footer({ children }: { children: ReactNode }) {
   );
   return (
     <View
+      testID="footer"
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[styles.footer, { paddingBottom: useBottomClearance() }]}
     >

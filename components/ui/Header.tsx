@@ -10,7 +10,7 @@ import { colors, size, space } from '@/constants/theme';
 import { InsideTabs } from '@/hooks/useClearance';
 import { goBack } from '@/services/navigation';
 
-const LONG_TITLE = 17;
+const LONG_TITLE = 15;
 const VERY_LONG_TITLE = 24;
 
 type HeaderAction = { icon: IconName; label: string; onPress: () => void };

@@ -10,6 +10,8 @@ import type { IconName } from '@/constants/icons';
 import { colors, radius, size, space, type Tone } from '@/constants/theme';
 import { haptic } from '@/services/haptics';
 
+const RADIO = 22;
+
 type RowProps = {
   title: string;
   detail?: string;
@@ -37,9 +39,11 @@ export function Row({
   onPress,
 }: RowProps) {
   const isChoice = selected !== undefined;
-  const mark = isChoice
-    ? selected && <Icon name="check" />
-    : onPress && <Icon name="forward" size={18} color="outline" />;
+  const mark = isChoice ? (
+    <RadioMark selected={selected} />
+  ) : (
+    onPress && <Icon name="forward" size={18} color="outline" />
+  );
   const content = (
     <>
       {icon && <IconDisc name={icon} tone={tone} />}
@@ -67,6 +71,10 @@ export function Row({
       {content}
     </Touchable>
   );
+}
+
+function RadioMark({ selected }: { selected: boolean }) {
+  return <View style={[styles.radio, selected && styles.radioChosen]} />;
 }
 
 type SwitchRowProps = Pick<RowProps, 'title' | 'detail' | 'icon' | 'disabled'> & {
@@ -117,5 +125,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.card,
     paddingVertical: space.sm,
   },
+  radio: {
+    width: RADIO,
+    height: RADIO,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.outline,
+  },
+  radioChosen: { borderWidth: 7, borderColor: colors.brand },
   value: { maxWidth: '50%', textAlign: 'right' },
 });

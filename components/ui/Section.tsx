@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column, Inline } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { colors, size, space } from '@/constants/theme';
+import { TextButton } from '@/components/ui/TextButton';
+import { colors } from '@/constants/theme';
 
 type SectionProps = {
   title: string;
@@ -21,13 +21,7 @@ export function Section({ title, action, children }: SectionProps) {
           {title}
         </Text>
         <View style={styles.rule} />
-        {action && (
-          <Touchable onPress={action.onPress} style={styles.action}>
-            <Text variant="label" color="goldText">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
+        {action && <TextButton {...action} />}
       </Inline>
       {children}
     </Column>
@@ -37,10 +31,4 @@ export function Section({ title, action, children }: SectionProps) {
 const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   rule: { flex: 1, height: 1, backgroundColor: colors.gold, opacity: 0.6 },
-  action: {
-    minHeight: size.touch,
-    minWidth: size.touch,
-    justifyContent: 'center',
-    marginVertical: -space.sm,
-  },
 });

@@ -28,7 +28,6 @@ export function StatTile({ value, label, tone = 'brand', small = false }: StatTi
 const styles = StyleSheet.create({
   tile: {
     flex: 1,
-    justifyContent: 'center',
     paddingVertical: space.md,
     paddingHorizontal: space.xs,
     borderRadius: radius.card,

@@ -14,7 +14,8 @@ const CONFIG: ToastConfig = { snackbar: (toast) => <Snackbar {...toast} /> };
 export function ToastHost() {
   // A host that leaves with its sheet hands the toast to the one beneath.
   useEffect(() => presentToast, []);
-  return <Toast config={CONFIG} position="bottom" bottomOffset={0} />;
+  // Without `type` the library parks a toast of its own below the screen, where focus can land.
+  return <Toast config={CONFIG} type="snackbar" position="bottom" bottomOffset={0} />;
 }
 
 function Snackbar({
@@ -27,7 +28,7 @@ function Snackbar({
   const marginBottom = Math.max(useTabBarBottom() + size.tabBar, useFooter().height) + space.md;
   if (!isVisible) return null;
   return (
-    <View role="alert" aria-live="polite" style={[styles.bar, { marginBottom }]}>
+    <View testID="toast" role="alert" aria-live="polite" style={[styles.bar, { marginBottom }]}>
       <Text variant="secondary" color="page" style={styles.text}>
         {text1}
       </Text>

@@ -53,7 +53,7 @@ export const bookings = {
     when: 'When, in local time',
     party: 'Party',
     total: 'Total',
-    operator: 'Operator',
+    operator: 'Operator’s phone',
     addToCalendar: 'Add to calendar',
   },
   cancel: {

@@ -48,7 +48,7 @@ export const marketplace = {
   },
   matching: {
     title: 'Nobody has to drive',
-    line: '{{shared}} of your {{stops}} stops, {{when}}, {{seats}}',
+    line: '{{shared}} of your {{stops}} stops · {{seats}}\nLeaves {{when}}',
   },
   book: {
     start: 'Choose date and party',

@@ -44,8 +44,10 @@ export const player = {
     skipStop: 'Skip stop',
     stops: 'Stops and stories',
     goNext: 'Go there next',
+    goNextInShort: 'Go next',
+    skip: 'Skip',
     skipNamed: 'Skip {{name}}',
-    goNextNamed: 'Go to {{name}} next',
+    goNextNamed: 'Go next to {{name}}',
     ahead: 'Stops ahead',
   },
   confirm: {

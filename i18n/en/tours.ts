@@ -55,7 +55,7 @@ export const tours = {
     noPosition: 'We couldn’t get your position. Check that location is allowed.',
     leave: 'Set out',
     leaveDate: 'Day',
-    leaveTime: 'Time at the wineries',
+    leaveTime: 'Local time',
     route: 'Route',
     backAt: 'Back at {{name}}',
     start: 'Start tour',

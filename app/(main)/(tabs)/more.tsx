@@ -38,11 +38,11 @@ export default function MoreTab() {
           <Column grow gap="xxs">
             <Text variant="subheading">{displayName}</Text>
             <Text variant="secondary">@{username}</Text>
+            <Tag
+              label={t(`account.membership.${membership}`)}
+              tone={membership === 'member' ? 'gold' : 'neutral'}
+            />
           </Column>
-          <Tag
-            label={t(`account.membership.${membership}`)}
-            tone={membership === 'member' ? 'gold' : 'neutral'}
-          />
         </Inline>
       </Card>
       {GROUPS.map((pages) => (

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Timeline } from '@/components/atlas/Timeline';
@@ -19,6 +20,7 @@ export default function AllVisits() {
               icon="history"
               title={t('atlas.timeline.emptyTitle')}
               message={t('atlas.timeline.empty')}
+              action={{ label: t('atlas.checkInNearby'), onPress: () => router.push('/near-me') }}
             />
           )
         }

@@ -45,7 +45,12 @@ export default function SettingsScreen() {
           title={t('settings.credits.title')}
           onPress={() => router.push('/settings/credits')}
         />
-        <Row icon="signOut" title={t('settings.signOut.action')} onPress={askToSignOut} />
+        <Row
+          icon="signOut"
+          title={t('settings.signOut.action')}
+          trailing={false}
+          onPress={askToSignOut}
+        />
         <Row
           icon="delete"
           tone="danger"
