@@ -13,6 +13,9 @@ import { queryClient } from '@/console/api';
 import { Console } from '@/console/shell/Console';
 import { cssVariables, theme } from '@/console/theme';
 
+// After an upgrade, the pages that this tab has not loaded yet are no longer on the server.
+window.addEventListener('vite:preloadError', () => window.location.reload());
+
 createRoot(document.getElementById('root') as HTMLElement).render(
   <MantineProvider theme={theme} cssVariablesResolver={cssVariables} forceColorScheme="light">
     <QueryClientProvider client={queryClient}>

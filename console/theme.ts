@@ -45,6 +45,8 @@ export const cssVariables: CSSVariablesResolver = () => ({
     '--mantine-color-body': palette.page,
     '--mantine-color-dimmed': palette.textSoft,
     '--mantine-color-placeholder': palette.textSoft,
+    '--mantine-color-disabled': palette.pressed,
+    '--mantine-color-disabled-color': palette.outline,
     '--mantine-color-error': palette.danger,
     ...Object.fromEntries(
       tones.flatMap(([name, [ink, wash]]) => [

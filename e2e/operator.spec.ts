@@ -45,8 +45,7 @@ test('a booking arrives live, and the operator confirms it', async ({ newStaff }
   expect(await guest.read()).toMatchObject({ status: 'confirmed' });
 
   await page.getByRole('row', { name: guest.name }).getByRole('link').click();
-  await page.getByLabel('Arrived').click();
-  await expect(page.getByText('Guests can be marked from the day of their tour')).toBeVisible();
+  await expect(page.getByLabel('Arrived')).toBeDisabled();
   await page.getByRole('button', { name: 'Change seats' }).click();
   await page.getByLabel('Kept for phone sales').fill('10');
   await page.getByRole('button', { name: 'Save' }).click();

@@ -40,7 +40,9 @@ test('an administrator signs in to the console and gives a role', async ({ openB
   await page.getByRole('link', { name: 'Staff' }).click();
   await page.getByLabel('Email or phone number').fill('new-editor@example.com');
   await page.getByRole('button', { name: 'Give role' }).click();
-  await expect(
-    page.getByRole('row', { name: /new-editor@example.com Content editor/ }),
-  ).toBeVisible();
+  const row = page.getByRole('row', { name: /new-editor@example.com Content editor/ });
+  await row.getByRole('button', { name: 'Remove role' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove role' }).click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(row).toHaveCount(0);
 });

@@ -211,9 +211,10 @@ test('a guest may rate a tour only after going, and counts once', async () => {
   const rate = (rating: 3 | 5) =>
     guest.call(rateBooking, { params: booking.params, body: { rating } });
   await expect(rate(5)).rejects.toMatchObject({ code: 'didNotGo' });
-  setTime('2027-03-11T00:00:00.000Z');
   const mark = (attendance: 'arrived' | 'noShow') =>
     owner.call(setAttendance, { params: booking.params, body: { attendance } });
+  await expect(mark('arrived')).rejects.toMatchObject({ code: 'notToday' });
+  setTime('2027-03-11T00:00:00.000Z');
   await mark('noShow');
   await expect(rate(5)).rejects.toMatchObject({ code: 'didNotGo' });
   await mark('arrived');

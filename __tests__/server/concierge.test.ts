@@ -111,6 +111,8 @@ describe('the queue', () => {
       agents.map((one) => one.call(claimRequest, { params })),
     );
     expect(claims.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
+    const winner = agents[claims.findIndex(({ status }) => status === 'fulfilled')];
+    expect((await agent.call(getRequestDetail, { params })).agentName).toBe(winner?.contact);
   });
 });
 

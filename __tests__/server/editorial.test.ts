@@ -93,7 +93,8 @@ describe('editing', () => {
   } as const;
 
   test("two editors' changes to one winery both hold, and history names each", async () => {
-    const other = await signIn({ role: 'administrator', displayName: 'Otto' });
+    // Has never chosen a name.
+    const other = await signIn({ role: 'administrator' });
     const params = await editor.call(wineryCalls.create, { body: winery });
     await Promise.all([
       editor.call(wineryCalls.change, { params, body: { summary: 'By the river' } }),
@@ -110,7 +111,7 @@ describe('editing', () => {
         .filter(({ changes }) => changes.some((each) => each.field === field && each.to === to))
         .map(({ editorName }) => editorName);
     expect(editorsOf('summary', 'By the river')).toEqual(['Edda']);
-    expect(editorsOf('checkInRadiusM', '300')).toEqual(['Otto']);
+    expect(editorsOf('checkInRadiusM', '300')).toEqual([other.contact]);
   });
 
   test.each([

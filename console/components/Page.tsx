@@ -1,9 +1,13 @@
 import { Group, Stack, Text, Title } from '@mantine/core';
+import { useDocumentTitle } from '@mantine/hooks';
 import type { ReactNode } from 'react';
+
+import { t } from '@/console/i18n';
 
 type PageProps = { title: string; intro?: string; actions?: ReactNode; children: ReactNode };
 
 export function Page({ title, intro, actions, children }: PageProps) {
+  useDocumentTitle(`${title} · ${t('shell.title')}`);
   return (
     <Stack gap="lg" maw={1240}>
       <Group justify="space-between" align="start">
@@ -27,7 +31,11 @@ export function Empty({ title, message }: { title: string; message?: string }) {
       <Title order={2} size="h4">
         {title}
       </Title>
-      {message && <Text c="dimmed">{message}</Text>}
+      {message && (
+        <Text c="dimmed" ta="center">
+          {message}
+        </Text>
+      )}
     </Stack>
   );
 }

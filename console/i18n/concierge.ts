@@ -5,6 +5,7 @@ export const concierge = {
   empty: { queue: 'Nobody is waiting', settled: 'Nothing has been settled yet' },
   choose: 'Choose a request',
   chooseHint: 'New requests and messages arrive here by themselves.',
+  back: 'Back to the list',
   member: 'Member',
   awaitsReply: 'Awaits reply',
   party_one: '1 person',

@@ -137,6 +137,7 @@ export const editorial = {
     intro:
       'A file named after one of the region’s clips replaces its audio. Any other starts a draft: at the winery it is named after, or in the middle of the region.',
     choose: 'Choose recordings',
+    fillFirst: 'Fill in the region and the narrator first.',
     waiting: 'Waiting',
     new: 'New draft',
     changed: 'Replaced',

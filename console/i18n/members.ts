@@ -9,5 +9,6 @@ export const members = {
   person: 'Person',
   until: 'Until',
   takeBack: 'Take back',
+  takeBackWarning: 'This grant ends now. Any other membership that they have stays.',
   takenBack: 'The grant was taken back.',
 } as const;

@@ -15,7 +15,7 @@ export const roads = {
     size: 'Size',
     added: 'Added',
     state: 'State',
-    actions: 'Actions',
+
     progress: 'Importing {{name}}',
     ready: 'In service',
     simplified: 'In service, simplified',

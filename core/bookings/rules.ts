@@ -1,4 +1,4 @@
-import { HOUR_MS, isoAfter, MINUTE_MS } from '@/core/time/zones';
+import { HOUR_MS, isoAfter, localDate, MINUTE_MS, type Moment } from '@/core/time/zones';
 
 export const BOOKING_STATUSES = [
   'pendingPayment',
@@ -76,6 +76,11 @@ export function guestRefundMinor(booking: Terms, now: string): number {
 
 export function endsAt(tour: { startsAt: string; durationMin: number }): string {
   return isoAfter(tour.startsAt, tour.durationMin * MINUTE_MS);
+}
+
+/** From then on, guests can be marked as arrived or not. */
+export function isTourDayOrLater(tour: { date: string; timeZone: string }, now: Moment): boolean {
+  return localDate(now, tour.timeZone) >= tour.date;
 }
 
 /** A confirmed guest counts as having gone unless the operator marked a no-show. */

@@ -1,4 +1,4 @@
-import { Card, Grid, SegmentedControl } from '@mantine/core';
+import { Button, Card, Grid, SegmentedControl } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'react-router';
@@ -28,7 +28,8 @@ export default function ConciergePage() {
       }
     >
       <Grid>
-        <Grid.Col span={{ base: 12, md: 5 }}>
+        {/* A narrow screen shows the list or the request, in turn. */}
+        <Grid.Col span={{ base: 12, md: 5 }} visibleFrom={chosenId ? 'md' : undefined}>
           <RequestList
             key={list}
             list={list}
@@ -36,7 +37,10 @@ export default function ConciergePage() {
             onChoose={(request) => setSearch({ request })}
           />
         </Grid.Col>
-        <Grid.Col span={{ base: 12, md: 7 }}>
+        <Grid.Col span={{ base: 12, md: 7 }} visibleFrom={chosenId ? undefined : 'md'}>
+          <Button variant="light" hiddenFrom="md" mb="sm" onClick={() => setSearch({})}>
+            {t('concierge.back')}
+          </Button>
           <Card>
             {chosenId ? (
               <RequestPanel key={chosenId} id={chosenId} />

@@ -1,4 +1,4 @@
-import { Divider, Group, Stack, Table, Title } from '@mantine/core';
+import { Anchor, Divider, Group, Stack, Table, Title } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 
 import { useRead } from '@/console/api';
@@ -40,7 +40,14 @@ function Facts({ request }: { request: RequestDetail }) {
     ['notes', request.notes],
     ['hours', winery.hours],
     ['address', winery.address],
-    ['website', winery.website],
+    [
+      'website',
+      winery.website && (
+        <Anchor key="link" inherit href={winery.website} target="_blank" rel="noreferrer">
+          {winery.website}
+        </Anchor>
+      ),
+    ],
     ['agent', request.agentName],
     ['confirmedTime', request.confirmedTime],
     ['declineReason', request.declineReason],
@@ -52,7 +59,7 @@ function Facts({ request }: { request: RequestDetail }) {
           .filter(([, value]) => value)
           .map(([name, value]) => (
             <Table.Tr key={name}>
-              <Table.Th scope="row" w={150}>
+              <Table.Th scope="row" w="30%">
                 {t(`concierge.facts.${name}`)}
               </Table.Th>
               <Table.Td style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>

@@ -95,6 +95,11 @@ export function BulkUpload({
             </Button>
           )}
         </FileButton>
+        {!query && (
+          <Text size="sm" c="dimmed" ta="center">
+            {t('editorial.bulk.fillFirst')}
+          </Text>
+        )}
         <Table
           data={{
             body: uploads.map(({ file, clip, problem }) => {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { v4 as newUuid } from 'uuid';
 
 import { useWrite } from '@/console/api';
+import { RemoveButton } from '@/console/components/form/RemoveButton';
 import { Empty, Page } from '@/console/components/Page';
 import { Paged } from '@/console/components/Paged';
 import { productId } from '@/core/api/membership';
@@ -65,19 +66,17 @@ function Grants({ grants }: { grants: Grant[] }) {
   return (
     <Table
       data={{
-        head: [t('members.person'), t('members.until'), t('members.takeBack')],
+        head: [t('members.person'), t('members.until'), t('shell.actions')],
         body: grants.map(({ id, displayName, contact, expiresAt }) => [
           `${displayName} · ${contact}`,
           dayjs(expiresAt).format('D MMM YYYY'),
-          <Button
+          <RemoveButton
             key={id}
-            size="xs"
-            variant="light"
-            color="danger"
-            onClick={() => revoke.mutate({ params: { id } })}
-          >
-            {t('members.takeBack')}
-          </Button>,
+            label={t('members.takeBack')}
+            subject={contact}
+            message={t('members.takeBackWarning')}
+            onRemove={() => revoke.mutate({ params: { id } })}
+          />,
         ]),
       }}
     />

@@ -1,16 +1,19 @@
-import { Anchor, Button, Card, Group, Table, Text, Title } from '@mantine/core';
+import { Anchor, Card, Group, Table, Text, Title } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
-import { useRead, useWrite } from '@/console/api';
+import { useRead } from '@/console/api';
 import { Loaded } from '@/console/components/Loaded';
 import { Empty, Page } from '@/console/components/Page';
 import { Paged } from '@/console/components/Paged';
-import { BookingStatus, Guest, TurnAwayButton } from '@/console/features/operator/bookingParts';
-import { moneyText, partyText, timeThere } from '@/console/features/operator/formats';
+import {
+  BookingStatus,
+  ConfirmButton,
+  TurnAwayButton,
+} from '@/console/features/operator/bookingParts';
+import { guestName, moneyText, partyText, timeThere } from '@/console/features/operator/formats';
 import { WithBusiness } from '@/console/features/operator/WithBusiness';
 import {
-  confirmBooking,
   listGuestBookings,
   listWaitingBookings,
   type GuestBooking,
@@ -70,7 +73,7 @@ function Waiting() {
 function WaitingCard({ booking }: { booking: GuestBooking }) {
   const { t } = useTranslation();
   const { id, answerBy, timeZone } = booking;
-  const confirm = useWrite(confirmBooking, { success: t('operator.bookings.confirmed') });
+
   return (
     <Card component="article" style={{ borderLeft: `4px solid ${palette.gold}` }}>
       <Group>
@@ -88,9 +91,7 @@ function WaitingCard({ booking }: { booking: GuestBooking }) {
           )}
         </div>
         <TurnAwayButton booking={booking} />
-        <Button loading={confirm.isPending} onClick={() => confirm.mutate({ params: { id } })}>
-          {t('operator.bookings.confirm')}
-        </Button>
+        <ConfirmButton booking={booking} />
       </Group>
     </Card>
   );
@@ -126,5 +127,18 @@ function AllBookings() {
         </Card>
       )}
     </Paged>
+  );
+}
+
+function Guest({ booking }: { booking: GuestBooking }) {
+  return (
+    <>
+      <Text size="sm" fw={600}>
+        {guestName(booking)}
+      </Text>
+      <Text size="xs" c="dimmed">
+        {booking.guestContact}
+      </Text>
+    </>
   );
 }

@@ -46,15 +46,15 @@ function Week({ timeZone }: { timeZone: string }) {
           <Button variant="light" onClick={() => goTo(addDays(from, -WEEK.length))}>
             {t('operator.departures.earlier')}
           </Button>
+          <Button variant="light" onClick={() => goTo(addDays(from, WEEK.length))}>
+            {t('operator.departures.later')}
+          </Button>
           <TextInput
             type="date"
             aria-label={t('operator.departures.from')}
             value={from}
             onChange={({ target }) => goTo(target.value)}
           />
-          <Button variant="light" onClick={() => goTo(addDays(from, WEEK.length))}>
-            {t('operator.departures.later')}
-          </Button>
         </>
       }
     >

@@ -1,26 +1,18 @@
-import { Alert, Anchor, Button, Card, Checkbox, Group, Stack, Table } from '@mantine/core';
+import { Alert, Anchor, Button, Card, Stack } from '@mantine/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useParams } from 'react-router';
 
-import { call, useRead, useWrite } from '@/console/api';
+import { call, useRead } from '@/console/api';
 import { EditDrawer } from '@/console/components/form/EditDrawer';
 import { NumberField } from '@/console/components/form/fields';
 import { Loaded } from '@/console/components/Loaded';
 import { Empty, Page } from '@/console/components/Page';
-import { BookingStatus, Guest, TurnAwayButton } from '@/console/features/operator/bookingParts';
 import { CancelDialog } from '@/console/features/operator/CancelDialog';
 import { field, timeThere } from '@/console/features/operator/formats';
-import {
-  getManifest,
-  setAttendance,
-  type GuestBooking,
-  type Manifest,
-} from '@/core/api/bookingsStaff';
+import { GuestList } from '@/console/features/operator/GuestList';
+import { getManifest, type Manifest } from '@/core/api/bookingsStaff';
 import { setDepartureSeats } from '@/core/api/marketplaceStaff';
-import { ATTENDANCES, referenceOf } from '@/core/bookings/rules';
-
-const COLUMNS = ['guest', 'party', 'reference', 'status', 'attendance'] as const;
 
 export default function ManifestPage() {
   const { id = '' } = useParams();
@@ -82,9 +74,7 @@ function Departure(manifest: Manifest) {
               message={t('operator.manifest.emptyHint')}
             />
           ) : (
-            <Table.ScrollContainer minWidth={600} type="native">
-              <GuestTable guests={guests} />
-            </Table.ScrollContainer>
+            <GuestList guests={guests} />
           )}
         </Card>
       )}
@@ -108,53 +98,5 @@ function Departure(manifest: Manifest) {
         </EditDrawer>
       )}
     </Page>
-  );
-}
-
-function GuestTable({ guests }: { guests: GuestBooking[] }) {
-  const { t } = useTranslation();
-  const mark = useWrite(setAttendance);
-  return (
-    <Table horizontalSpacing="md">
-      <Table.Thead>
-        <Table.Tr>
-          {COLUMNS.map((column) => (
-            <Table.Th key={column}>{t(`operator.columns.${column}`)}</Table.Th>
-          ))}
-        </Table.Tr>
-      </Table.Thead>
-      <Table.Tbody>
-        {guests.map((booking) => (
-          <Table.Tr key={booking.id}>
-            <Table.Td>
-              <Guest booking={booking} />
-            </Table.Td>
-            <Table.Td>{booking.partySize}</Table.Td>
-            <Table.Td>{referenceOf(booking.id)}</Table.Td>
-            <Table.Td>
-              <BookingStatus booking={booking} />
-            </Table.Td>
-            <Table.Td>
-              <Group>
-                {ATTENDANCES.map((attendance) => (
-                  <Checkbox
-                    key={attendance}
-                    label={t(`operator.manifest.${attendance}`)}
-                    checked={booking.attendance === attendance}
-                    onChange={({ target }) =>
-                      mark.mutate({
-                        params: { id: booking.id },
-                        body: { attendance: target.checked ? attendance : null },
-                      })
-                    }
-                  />
-                ))}
-                <TurnAwayButton booking={booking} />
-              </Group>
-            </Table.Td>
-          </Table.Tr>
-        ))}
-      </Table.Tbody>
-    </Table>
   );
 }

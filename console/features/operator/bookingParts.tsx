@@ -1,11 +1,16 @@
-import { Badge, Button, Text } from '@mantine/core';
+import { Badge, Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
 
-import { call } from '@/console/api';
+import { call, useWrite } from '@/console/api';
 import { NoteDialog } from '@/console/components/form/NoteDialog';
 import { guestName, moneyText, partyText } from '@/console/features/operator/formats';
-import { declineBooking, reasonForm, type GuestBooking } from '@/core/api/bookingsStaff';
+import {
+  confirmBooking,
+  declineBooking,
+  reasonForm,
+  type GuestBooking,
+} from '@/core/api/bookingsStaff';
 
 const COLORS = {
   pendingPayment: 'neutral',
@@ -24,16 +29,17 @@ export function BookingStatus({ booking: { status } }: { booking: GuestBooking }
   );
 }
 
-export function Guest({ booking }: { booking: GuestBooking }) {
+export function ConfirmButton({ booking: { id } }: { booking: GuestBooking }) {
+  const { t } = useTranslation();
+  const confirm = useWrite(confirmBooking, { success: t('operator.bookings.confirmed') });
   return (
-    <>
-      <Text size="sm" fw={600}>
-        {guestName(booking)}
-      </Text>
-      <Text size="xs" c="dimmed">
-        {booking.guestContact}
-      </Text>
-    </>
+    <Button
+      className="screen-only"
+      loading={confirm.isPending}
+      onClick={() => confirm.mutate({ params: { id } })}
+    >
+      {t('operator.bookings.confirm')}
+    </Button>
   );
 }
 

@@ -39,7 +39,7 @@ export function RoadFiles({ files }: { files: RoadFile[] }) {
               ...(['name', 'size', 'added', 'state'] as const).map((name) =>
                 t(`roads.files.${name}`),
               ),
-              <VisuallyHidden key="actions">{t('roads.files.actions')}</VisuallyHidden>,
+              <VisuallyHidden key="actions">{t('shell.actions')}</VisuallyHidden>,
             ],
             body: files
               .toSorted((a, b) => rank(a) - rank(b))

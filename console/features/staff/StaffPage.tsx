@@ -3,16 +3,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRead, useWrite } from '@/console/api';
+import { RemoveButton } from '@/console/components/form/RemoveButton';
 import { Loaded } from '@/console/components/Loaded';
 import { Page } from '@/console/components/Page';
 import { STAFF_ROLES, type StaffRole } from '@/core/accounts/roles';
-import { listStaff, setStaffRole } from '@/core/api/accounts';
+import { getMe, listStaff, setStaffRole } from '@/core/api/accounts';
 
 export default function StaffPage() {
   const { t } = useTranslation();
   const [contact, setContact] = useState('');
   const [role, setRole] = useState<StaffRole>('editor');
   const staff = useRead(listStaff);
+  const ownId = useRead(getMe).data?.id;
   const save = useWrite(setStaffRole, { success: t('shell.staff.saved') });
 
   return (
@@ -47,19 +49,23 @@ export default function StaffPage() {
           <Card>
             <Table
               data={{
-                head: [t('shell.staff.person'), t('shell.staff.role'), t('shell.staff.remove')],
+                head: [t('shell.staff.person'), t('shell.staff.role'), t('shell.actions')],
                 body: items.map((person) => [
                   person.contact,
                   person.role && t(`shell.roles.${person.role}`),
-                  <Button
-                    key={person.id}
-                    size="xs"
-                    variant="light"
-                    color="danger"
-                    onClick={() => save.mutate({ body: { contact: person.contact, role: null } })}
-                  >
-                    {t('shell.staff.remove')}
-                  </Button>,
+                  person.id === ownId ? (
+                    t('shell.staff.you')
+                  ) : (
+                    <RemoveButton
+                      key={person.id}
+                      label={t('shell.staff.remove')}
+                      subject={person.contact}
+                      message={t('shell.staff.removeWarning')}
+                      onRemove={() =>
+                        save.mutate({ body: { contact: person.contact, role: null } })
+                      }
+                    />
+                  ),
                 ]),
               }}
             />

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { and, eq, getTableColumns, isNull, max, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, max, ne, sql, type AnyColumn } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import type { updateMe, User } from '@/core/api/accounts';
@@ -12,6 +12,13 @@ import { entitlements, users } from '@/server/db/schema/accounts';
 import { lockStandings, recountUser } from '@/server/features/leaderboards/standings';
 
 type UserRow = typeof users.$inferSelect;
+
+const UNNAMED = 'Traveller';
+
+/** How colleagues know someone. Only the phone app asks for a name, and staff may never open it. */
+export function staffName({ displayName, contact }: Record<'displayName' | 'contact', AnyColumn>) {
+  return sql<string | null>`coalesce(nullif(${displayName}, ${UNNAMED}), ${contact})`;
+}
 
 /** The columns that `toUser` needs. Production ignores memberships that the demo's billing granted. */
 export function userColumns({ db, settings }: Context) {
@@ -56,7 +63,7 @@ export async function ensureUser(
   const username = `guest_${randomBytes(6).toString('hex')}`;
   const rows = await db
     .insert(users)
-    .values({ contact, username, displayName: 'Traveller', createdAt: ctx.now(), ...profile })
+    .values({ contact, username, displayName: UNNAMED, createdAt: ctx.now(), ...profile })
     .onConflictDoUpdate({ target: users.contact, set: { contact } })
     .returning({ id: users.id });
   return onlyRow(rows).id;

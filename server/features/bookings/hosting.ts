@@ -1,10 +1,9 @@
 import { and, eq, gt, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
 
 import type { Manifest } from '@/core/api/bookingsStaff';
-import { isSold, type Attendance } from '@/core/bookings/rules';
+import { isSold, isTourDayOrLater, type Attendance } from '@/core/bookings/rules';
 import { CURRENCIES } from '@/core/marketplace/money';
 import { found, Refusal } from '@/core/refusal';
-import { localDate } from '@/core/time/zones';
 import type { Context } from '@/server/context';
 import { newestFirst } from '@/server/db/paging';
 import { users } from '@/server/db/schema/accounts';
@@ -99,7 +98,7 @@ export function markAttendance(
   attendance: Attendance | null,
 ): Promise<void> {
   return changeBooking(ctx, operatorsBooking(operatorId, id), async (locked, booking) => {
-    if (!isSold(booking) || localDate(ctx.now(), booking.timeZone) < booking.date) {
+    if (!isSold(booking) || !isTourDayOrLater(booking, ctx.now())) {
       throw new Refusal(409, 'notToday', 'Guests can be marked from the day of their tour');
     }
     await update(locked, booking, { attendance });

@@ -8,6 +8,7 @@ import type { Db } from '@/server/db/database';
 import { newestFirst } from '@/server/db/paging';
 import { users } from '@/server/db/schema/accounts';
 import { conciergeRequests } from '@/server/db/schema/concierge';
+import { staffName } from '@/server/features/accounts/users';
 import { readCatalogue } from '@/server/features/catalogue/snapshot';
 import { isOpen, labelled } from '@/server/features/concierge/requests';
 import { messagesOf } from '@/server/features/concierge/threads';
@@ -62,7 +63,7 @@ function selectForAgents(db: Db, ...conditions: (SQL | undefined)[]) {
       travellerName: users.displayName,
       // Only a closed account has none.
       travellerContact: sql<string>`${users.contact}`,
-      agentName: agents.displayName,
+      agentName: staffName(agents),
     })
     .from(conciergeRequests)
     .innerJoin(users, eq(users.id, conciergeRequests.userId))

@@ -5,13 +5,14 @@ import type { Context } from '@/server/context';
 import { newestFirst } from '@/server/db/paging';
 import { users } from '@/server/db/schema/accounts';
 import { catalogueEdits } from '@/server/db/schema/editorial';
+import { staffName } from '@/server/features/accounts/users';
 
 type EditQuery = { kind?: RecordKind; recordId?: string; cursor?: string };
 
 export async function readEdits(ctx: Context, { kind, recordId, cursor }: EditQuery) {
   const paging = newestFirst(catalogueEdits.at, catalogueEdits.id, cursor);
   const rows = await ctx.db
-    .select({ ...getTableColumns(catalogueEdits), editorName: users.displayName })
+    .select({ ...getTableColumns(catalogueEdits), editorName: staffName(users) })
     .from(catalogueEdits)
     .leftJoin(users, and(eq(users.id, catalogueEdits.editorId), isNull(users.closedAt)))
     .where(

@@ -91,7 +91,7 @@ export function RecordTable({ kind, columns, items, total, filter, onOpen }: Rec
                   }
                 />
               </Table.Td>
-              <Table.Td w="36%">
+              <Table.Td w="30%">
                 <NameButton name={line.title} onClick={() => onOpen(line.id)} />
                 {line.forMembers && (
                   <Badge color="wine" size="sm" ml="xs">
