@@ -6,21 +6,52 @@ import { PGlite } from '@electric-sql/pglite';
 import { drizzle } from 'drizzle-orm/pglite';
 import { migrate } from 'drizzle-orm/pglite/migrator';
 
+import { listEdits, listProblemReports } from '@/core/api/editorialStaff';
+import { getFeed } from '@/core/api/feed';
+import { listFriends } from '@/core/api/friends';
+import { getLeaderboard } from '@/core/api/leaderboards';
+import { listEpisodes } from '@/core/api/podcasts';
+import { listRoadReach } from '@/core/api/roadsStaff';
+import { getTour } from '@/core/api/tours';
 import { MIGRATIONS_DIR } from '@/server/paths';
+
+import { clientFor } from './client';
+import { ownViews } from './livedIn';
 
 export const FIXTURES_DIR = join(import.meta.dirname, '../../fixtures');
 
-/** A database as one release left it, with what two of its users saw. */
+/** A database and its media as one release left them, with what three of its users saw. */
 export type ReleasedData = {
   /** How many migrations that release had. */
   migrations: number;
   now: string;
   tables: Record<string, object[]>;
   sequences: { name: string; value: string }[];
-  tokens: { traveller: string; operator: string };
-  ids: { requestId: string; departureId: string };
+  /** In base64, by key. */
+  media: Record<string, string>;
+  tokens: Record<'traveller' | 'operator' | 'administrator', string>;
+  ids: Record<'requestId' | 'departureId' | 'regionId' | 'tourId', string>;
   views: object;
 };
+
+export async function releasedViews(
+  baseUrl: string,
+  { tokens, ids }: Pick<ReleasedData, 'tokens' | 'ids'>,
+) {
+  const traveller = clientFor(baseUrl, tokens.traveller);
+  const administrator = clientFor(baseUrl, tokens.administrator);
+  return {
+    ...(await ownViews(traveller, clientFor(baseUrl, tokens.operator), ids)),
+    tour: await traveller(getTour, { params: { id: ids.tourId } }),
+    board: await traveller(getLeaderboard, { params: { id: ids.regionId } }),
+    friends: await traveller(listFriends),
+    feed: await traveller(getFeed),
+    podcasts: await traveller(listEpisodes),
+    edits: await administrator(listEdits),
+    reports: await administrator(listProblemReports),
+    roads: await administrator(listRoadReach),
+  };
+}
 
 /** Migrated only as far as that release was. */
 export async function restoreReleased({
