@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 
+import { MEGABYTE } from '@/core/bytes';
 import { MAX_ROAD_GAP_M } from '@/core/tours/rules';
 
-const MEGABYTE = 1024 * 1024;
 const MAX_LEG_M = 1_500_000;
 const MAX_MATRIX_SPAN_M = 400_000;
 const MAX_MATRIX_PAIRS = 100_000;

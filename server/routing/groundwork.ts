@@ -1,9 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+import { groupBy } from '@/core/collections';
 import type { Position } from '@/core/geo/distance';
 import { TOUR_MODES, type TourMode } from '@/core/tours/rules';
 import type { LegCache } from '@/server/routing/legCache';
-import { pinKey, type RegionPin } from '@/server/routing/pins';
+import { pinKey, pinOf, type RegionPin } from '@/server/routing/pins';
 import type { RegionLegs } from '@/server/routing/regionLegs';
 import type { RegionTables } from '@/server/routing/regionTables';
 import { openRouter, type Router } from '@/server/routing/router';
@@ -95,8 +96,10 @@ export function startGroundwork(
 
   return {
     /** Takes the routable pins of every region, whenever they may have changed. */
-    followPins(latest: Map<string, Position[]>) {
-      const smallestFirst = [...latest].toSorted(([, a], [, b]) => a.length - b.length);
+    followPins(latest: RegionPin[]) {
+      const smallestFirst = [...groupBy(latest, ({ regionId }) => regionId)]
+        .map(([regionId, pins]): [string, Position[]] => [regionId, pins.map(pinOf)])
+        .sort(([, a], [, b]) => a.length - b.length);
       for (const follow of followers) follow(smallestFirst);
     },
 

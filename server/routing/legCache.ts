@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
+import { MEGABYTE } from '@/core/bytes';
 import type { Position } from '@/core/geo/distance';
 import type { TourMode } from '@/core/tours/rules';
 import { pinKey, pinOf, type RegionPin } from '@/server/routing/pins';
@@ -7,7 +8,7 @@ import type { RoadLeg } from '@/server/routing/queries';
 import type { RegionLegs } from '@/server/routing/regionLegs';
 import type { Router } from '@/server/routing/router';
 
-const MAX_BYTES = 48 * 1024 * 1024;
+const MAX_BYTES = 48 * MEGABYTE;
 const BYTES_PER_ENTRY = 200;
 
 export type LegCache = ReturnType<typeof createLegCache>;

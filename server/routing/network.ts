@@ -2,6 +2,7 @@ import { basename } from 'node:path';
 
 import { LRUCache } from 'lru-cache';
 
+import { MEGABYTE } from '@/core/bytes';
 import type { Position } from '@/core/geo/distance';
 import type { TourMode } from '@/core/tours/rules';
 import { startGroundwork } from '@/server/routing/groundwork';
@@ -13,7 +14,7 @@ import { createRegionTables } from '@/server/routing/regionTables';
 import { openRouter } from '@/server/routing/router';
 import { openShelf } from '@/server/routing/shelf';
 
-const MAX_TILE_BYTES = 32 * 1024 * 1024;
+const MAX_TILE_BYTES = 32 * MEGABYTE;
 const MAX_REMEMBERED_PINS = 100_000;
 const PINS_PER_QUESTION = 200;
 

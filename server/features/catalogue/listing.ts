@@ -1,7 +1,8 @@
 import type { Region, RegionRecord, RegionTally, Winery } from '@/core/api/catalogue';
+import { groupBy, weakMemo } from '@/core/collections';
 import { found } from '@/core/refusal';
 import type { Context } from '@/server/context';
-import type { ClipRow, RegionRow, WineryRow } from '@/server/db/schema/catalogue';
+import type { RegionRow, WineryRow } from '@/server/db/schema/catalogue';
 import { lightOutline } from '@/server/features/catalogue/outline';
 import { scheduleFor } from '@/server/features/catalogue/schedule';
 import {
@@ -13,28 +14,17 @@ import {
 import { roadCoverage } from '@/server/features/roads/coverage';
 
 const byName = new Intl.Collator('en');
-const regionRecords = new WeakMap<RegionRow, RegionRecord>();
 
-function groupListed<Row extends WineryRow | ClipRow>(
-  catalogue: Catalogue,
-  rows: Iterable<Row>,
-  keyOf: (row: Row) => string | null,
-): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const key = keyOf(row);
-    if (key === null || !isListed(catalogue, row)) continue;
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)?.push(row);
-  }
-  return groups;
-}
-
-const groupsOf = perCatalogue((catalogue) => ({
-  wineriesByRegion: groupListed(catalogue, catalogue.wineries.values(), (row) => row.regionId),
-  clipsByRegion: groupListed(catalogue, catalogue.clips.values(), (row) => row.regionId),
-  clipsByWinery: groupListed(catalogue, catalogue.clips.values(), (row) => row.wineryId),
-}));
+const groupsOf = perCatalogue((catalogue) => {
+  const wineries = [...catalogue.wineries.values()].filter((row) => isListed(catalogue, row));
+  const clips = [...catalogue.clips.values()].filter((row) => isListed(catalogue, row));
+  const ofWineries = clips.filter(({ wineryId }) => wineryId !== null);
+  return {
+    wineriesByRegion: groupBy(wineries, ({ regionId }) => regionId),
+    clipsByRegion: groupBy(clips, ({ regionId }) => regionId),
+    clipsByWinery: groupBy(ofWineries, ({ wineryId }) => String(wineryId)),
+  };
+});
 
 export type Listing = Awaited<ReturnType<typeof readListing>>;
 
@@ -44,15 +34,11 @@ export async function readListing(ctx: Context) {
   return { catalogue, ...groupsOf(catalogue), roads: await roadCoverage(ctx), now: ctx.now() };
 }
 
-export function regionRecord(row: RegionRow): RegionRecord {
-  const record = regionRecords.get(row) ?? {
-    ...row,
-    bounds: lightOutline(row.bounds),
-    listed: row.status === 'published',
-  };
-  regionRecords.set(row, record);
-  return record;
-}
+export const regionRecord = weakMemo((row: RegionRow): RegionRecord => ({
+  ...row,
+  bounds: lightOutline(row.bounds),
+  listed: row.status === 'published',
+}));
 
 export function regionTally(listing: Listing, regionId: string): RegionTally {
   const wineries = listing.wineriesByRegion.get(regionId) ?? [];

@@ -1,5 +1,6 @@
 import { gt } from 'drizzle-orm';
 
+import { weakMemo } from '@/core/collections';
 import { perServer, type Context } from '@/server/context';
 import { broadcast, type Topic } from '@/server/db/broadcast';
 import { lockUntilCommit, type Db } from '@/server/db/database';
@@ -68,15 +69,7 @@ export async function changeCatalogue<Result>(
 }
 
 /** An index or summary that is worked out once for each version of the catalogue. */
-export function perCatalogue<Value>(
-  derive: (catalogue: Catalogue) => Value,
-): (catalogue: Catalogue) => Value {
-  const values = new WeakMap<Catalogue, Value>();
-  return (catalogue) => {
-    if (!values.has(catalogue)) values.set(catalogue, derive(catalogue));
-    return values.get(catalogue) as Value;
-  };
-}
+export const perCatalogue = <Value>(derive: (catalogue: Catalogue) => Value) => weakMemo(derive);
 
 /** Whether travellers see a winery, clip or episode: it and its region must both be published. */
 export function isListed(

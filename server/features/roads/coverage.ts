@@ -1,9 +1,7 @@
-import type { Position } from '@/core/geo/distance';
 import { perServer, type Context } from '@/server/context';
 import { isListed, readCatalogue, type Catalogue } from '@/server/features/catalogue/snapshot';
 import { currentNetwork } from '@/server/features/roads/service';
 import type { RoadNetwork } from '@/server/routing/network';
-import { pinOf } from '@/server/routing/pins';
 
 export type RoadCoverage = {
   /** Every region. One simplified road to a winery makes its region simplified. */
@@ -37,17 +35,13 @@ async function survey(catalogue: Catalogue, network?: RoadNetwork): Promise<Road
     [...catalogue.regions.keys()].map((id) => [id, 'none']),
   );
   const routable = new Set<string>();
-  const pinsByRegion = new Map<string, Position[]>();
   for (const [at, winery] of wineries.entries()) {
     const road = roads[at];
     if (!road) continue;
     routable.add(winery.id);
     if (regions.get(winery.regionId) !== 'simplified') regions.set(winery.regionId, road.kind);
-    if (!isListed(catalogue, winery)) continue;
-    const pins = pinsByRegion.get(winery.regionId) ?? [];
-    pins.push(pinOf(winery));
-    pinsByRegion.set(winery.regionId, pins);
   }
-  network?.groundwork.followPins(pinsByRegion);
+  const stops = wineries.filter((row) => routable.has(row.id) && isListed(catalogue, row));
+  network?.groundwork.followPins(stops);
   return { regions, routable, version: network?.version ?? 'none' };
 }

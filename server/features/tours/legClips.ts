@@ -1,8 +1,10 @@
 import Flatbush from 'flatbush';
 
 import type { TourLeg } from '@/core/api/tours';
-import { METRES_PER_DEGREE, moveBy, type Position } from '@/core/geo/distance';
+import { groupBy } from '@/core/collections';
+import { METRES_PER_DEGREE, type Position } from '@/core/geo/distance';
 import { decodePath, nearestOnSegment } from '@/core/geo/path';
+import { boxAround, boxNear } from '@/core/maps/box';
 import { triggerOf, triggerRadiusOf } from '@/core/tours/clipPlace';
 import { cheapest } from '@/core/tours/optimise';
 import type { TourMode } from '@/core/tours/rules';
@@ -14,24 +16,17 @@ export type ClipIndex = ReturnType<typeof indexClips>;
 
 /** Sorts clips by how a leg comes to list them: by its road, its stop or its region. */
 export function indexClips(clips: ClipRow[]) {
-  const roadside: ClipRow[] = [];
-  const byWinery = new Map<string, ClipRow[]>();
-  const byRegion = new Map<string, ClipRow[]>();
-  const add = (groups: Map<string, ClipRow[]>, key: string, clip: ClipRow) =>
-    groups.set(key, [...(groups.get(key) ?? []), clip]);
-  for (const clip of clips.toSorted((a, b) => a.id.localeCompare(b.id))) {
-    if (clip.kind === 'regional') add(byRegion, clip.regionId, clip);
-    else if (clip.kind === 'arrival' && clip.wineryId) add(byWinery, clip.wineryId, clip);
-    else roadside.push(clip);
-  }
+  const sorted = clips.toSorted((a, b) => a.id.localeCompare(b.id));
+  const byListing = groupBy(sorted, ({ kind, wineryId }) =>
+    kind === 'arrival' && !wineryId ? 'roadside' : kind,
+  );
+  const roadside = byListing.get('roadside') ?? [];
+  const byWinery = groupBy(byListing.get('arrival') ?? [], ({ wineryId }) => wineryId);
+  const byRegion = groupBy(byListing.get('regional') ?? [], ({ regionId }) => regionId);
 
   const areas = roadside.length > 0 ? new Flatbush(roadside.length) : undefined;
-  for (const clip of roadside) {
-    const reachM = triggerRadiusOf(clip, 'drive');
-    const low = moveBy(triggerOf(clip), -reachM, -reachM);
-    const high = moveBy(triggerOf(clip), reachM, reachM);
-    areas?.add(low.lng, low.lat, high.lng, high.lat);
-  }
+  for (const clip of roadside)
+    areas?.add(...boxNear(triggerOf(clip), triggerRadiusOf(clip, 'drive')));
   areas?.finish();
 
   /** In the order that the leg comes to them. */
@@ -39,7 +34,7 @@ export function indexClips(clips: ClipRow[]) {
     if (!areas) return [];
     const path = decodePath(geometry);
     return areas
-      .search(...boundsOf(path))
+      .search(...boxAround(path))
       .flatMap((at) => roadside[at] ?? [])
       .map((clip) => ({ clip, step: firstStepInside(path, clip, mode) }))
       .filter(({ step }) => step >= 0)
@@ -107,17 +102,6 @@ export function assignClips(
     clips: slots.flatMap(({ clips }) => clips),
     withheld,
   };
-}
-
-function boundsOf(path: Position[]): [number, number, number, number] {
-  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const { lat, lng } of path) {
-    west = Math.min(west, lng);
-    south = Math.min(south, lat);
-    east = Math.max(east, lng);
-    north = Math.max(north, lat);
-  }
-  return [west, south, east, north];
 }
 
 /** How many segments along the path, in part or whole, it first passes the clip. Negative for never. */
