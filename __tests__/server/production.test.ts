@@ -5,6 +5,8 @@ import { cp } from 'node:fs/promises';
 import { request } from 'node:http';
 import { join } from 'node:path';
 
+import { drizzle } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 
@@ -21,6 +23,9 @@ import { purchaseLocally } from '@/core/api/membership';
 import { planTour } from '@/core/api/tours';
 import { PRODUCT_IDS } from '@/core/membership/products';
 import { DAY_MS, isoAfter } from '@/core/time/zones';
+import { broadcast } from '@/server/db/broadcast';
+import type { Db } from '@/server/db/database';
+import { noticeQueued, sendNotices } from '@/server/features/notices/outbox';
 import { RATE_LIMITS } from '@/server/http/rateLimits';
 
 import { createPostgresDatabase, POSTGRES_URL } from './support/databases';
@@ -151,6 +156,29 @@ describe.skipIf(!POSTGRES_URL)(
         interval: 1000,
       });
       expect((await guess(two, '203.0.113.2')).status).toBe(400);
+    });
+
+    test('both outlive the database going away in the middle of a job', async () => {
+      const { database } = deployment;
+      const holder = new pg.Client(database.url).on('error', () => {});
+      await holder.connect();
+      await holder.query(`select pg_advisory_lock(hashtextextended('job ${sendNotices.name}', 0))`);
+      await broadcast(drizzle({ client: holder }) as unknown as Db, noticeQueued, null);
+      const waiters = `select from pg_locks where locktype = 'advisory' and not granted
+        and database = (select oid from pg_database where datname = current_database())`;
+      await vi.waitUntil(async () => (await holder.query(waiters)).rowCount, PATIENTLY);
+
+      await database.goAway();
+      try {
+        await vi.waitFor(
+          () => expect(one.output() + two.output()).toContain('background work failed'),
+          PATIENTLY,
+        );
+      } finally {
+        await database.comeBack();
+      }
+      for (const server of [one, two])
+        await vi.waitFor(() => server.as(null)(getServerInfo), PATIENTLY);
     });
 
     test('a backup restores on a new database and media folder', async () => {

@@ -29,7 +29,18 @@ export async function createPostgresDatabase(serverUrl: string) {
     await client.query(statement).finally(() => client.end());
   }
   await administer(`create database ${name}`);
-  return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) };
+  return {
+    url: url.href,
+    drop: () => administer(`drop database ${name} with (force)`),
+    /** Drops every connection, and refuses new ones until `comeBack`. */
+    async goAway() {
+      await administer(`alter database ${name} allow_connections false`);
+      await administer(
+        `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'`,
+      );
+    },
+    comeBack: () => administer(`alter database ${name} allow_connections true`),
+  };
 }
 
 export async function openTestDatabase(): Promise<Connection> {

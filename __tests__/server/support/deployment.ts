@@ -77,6 +77,7 @@ export async function prepareDeployment(postgresUrl: string) {
   return {
     env,
     folder,
+    database,
     /** Mail and text messages, oldest first. */
     sent,
     /** Each process has a working folder of its own, as on another machine. */
