@@ -164,8 +164,8 @@ describe.skipIf(!POSTGRES_URL)(
       await holder.connect();
       await holder.query(`select pg_advisory_lock(hashtextextended('job ${sendNotices.name}', 0))`);
       await broadcast(drizzle({ client: holder }) as unknown as Db, noticeQueued, null);
-      const waiters = `select from pg_locks where locktype = 'advisory' and not granted
-        and database = (select oid from pg_database where datname = current_database())`;
+      const waiters =
+        'select from pg_stat_activity where pg_backend_pid() = any(pg_blocking_pids(pid))';
       await vi.waitUntil(async () => (await holder.query(waiters)).rowCount, PATIENTLY);
 
       await database.goAway();

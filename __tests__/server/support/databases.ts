@@ -35,9 +35,11 @@ export async function createPostgresDatabase(serverUrl: string) {
     /** Drops every connection, and refuses new ones until `comeBack`. */
     async goAway() {
       await administer(`alter database ${name} allow_connections false`);
-      await administer(
-        `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'`,
-      );
+      // Those in a lock go last, so that the work which they wake finds no other connection left.
+      for (const test of ['not in', 'in']) {
+        await administer(`select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'
+          and pid ${test} (select pid from pg_locks where locktype = 'advisory')`);
+      }
     },
     comeBack: () => administer(`alter database ${name} allow_connections true`),
   };
