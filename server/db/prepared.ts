@@ -2,7 +2,7 @@ import type { Db } from '@/server/db/database';
 
 /**
  * For the queries behind the busiest screens: the SQL is built once for each handle, and parsed
- * once for each connection. Values go in as `sql.placeholder`s, and `name` must be unique.
+ * and planned for each connection. Values go in as `sql.placeholder`s, and `name` must be unique.
  */
 export function preparedQuery<Statement>(
   name: string,
