@@ -37,7 +37,7 @@ export function StopsSheet({
             const name = stopOf(plan, stopId)?.name ?? '';
             const canGoNext = ahead > 0 && !isWayHome(state, state.legIndex + ahead);
             const changes = !state.isPreview && (
-              <Inline>
+              <Inline gap="md">
                 {canGoNext && (
                   <TextButton
                     label={t('player.actions.goNextInShort')}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { StoryRow } from '@/components/catalogue/StoryRow';
 import { TranscriptSheet } from '@/components/player/TranscriptSheet';
@@ -7,6 +8,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
+import { space } from '@/constants/theme';
 import type { NarrationClip } from '@/core/api/tours';
 
 export function StoryList({ title, clips }: { title: string; clips: NarrationClip[] }) {
@@ -15,7 +17,7 @@ export function StoryList({ title, clips }: { title: string; clips: NarrationCli
   if (clips.length === 0) return null;
   return (
     <Section title={title}>
-      <Card>
+      <Card style={styles.card}>
         {clips.map((clip) => (
           <Inline key={clip.id}>
             <Column grow>
@@ -33,3 +35,5 @@ export function StoryList({ title, clips }: { title: string; clips: NarrationCli
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: space.card } });

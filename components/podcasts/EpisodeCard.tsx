@@ -40,7 +40,7 @@ export function EpisodeCard({ episode }: { episode: Episode }) {
         <ProgressBar label={t('podcasts.progress')} fraction={positionS / durationS} />
       )}
       {(phase === 'playing' || phase === 'paused') && (
-        <Inline>
+        <Inline wrap>
           <Button
             compact
             grow

@@ -29,7 +29,7 @@ export const marketplace = {
   next: 'Next: {{when}} · {{seats}}',
   seatsLeft_zero: 'Full',
   seatsLeft_one: '1 seat left',
-  seatsLeft_other: '{{count}} seats left',
+  seatsLeft_other: '{{count}}\u00a0seats left',
   noDepartures: 'No seats on sale at the moment',
   sections: {
     dates: 'Dates',

@@ -6,8 +6,8 @@ export const podcasts = {
   play: 'Play {{title}}',
   pause: 'Pause {{title}}',
   unlock: '{{title}}, for members',
-  back: 'Back {{seconds}} s',
-  forward: 'Skip {{seconds}} s',
+  back: 'Back {{seconds}}\u00a0s',
+  forward: 'Skip {{seconds}}\u00a0s',
   progress: 'Position in the episode',
   failed: 'The episode stopped. Check your connection and press play.',
 } as const;
