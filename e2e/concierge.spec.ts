@@ -1,11 +1,26 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Page } from '@playwright/test';
+
 import { requestTasting } from '@/core/api/concierge';
+import { confirmRequest } from '@/core/api/conciergeStaff';
 import { addDays, localDate } from '@/core/time/zones';
 
 import { expect, test } from './support/fixtures';
+import { storedFileNames } from './support/storedFiles';
 
 const wineryId = 'nz-marlborough-cloudy-bay-winery';
+
+async function collectNotifications(page: Page): Promise<string[]> {
+  const notifications: string[] = [];
+  await page.exposeFunction('noteNotification', (title: string) => notifications.push(title));
+  // Headless Chromium has no notification centre to look at.
+  await page.addInitScript(`window.Notification = class {
+    static permission = 'granted';
+    constructor(title) { noteNotification(title); }
+  }`);
+  return notifications;
+}
 
 test('Acceptance check 11: a member’s request heads the queue, and confirming it notifies them', async ({
   newTraveller,
@@ -25,13 +40,7 @@ test('Acceptance check 11: a member’s request heads the queue, and confirming 
   await expect(queue).toContainText(free.user.displayName);
 
   const { page } = member;
-  const notifications: string[] = [];
-  await page.exposeFunction('noteNotification', (title: string) => notifications.push(title));
-  // Headless Chromium has no notification centre to look at.
-  await page.addInitScript(`window.Notification = class {
-    static permission = 'granted';
-    constructor(title) { noteNotification(title); }
-  }`);
+  const notifications = await collectNotifications(page);
   await page.goto('/app/membership');
   await page.getByRole('button', { name: 'Join for a month' }).click();
   await expect(page.getByRole('heading', { name: 'You’re a member' })).toBeVisible();
@@ -83,4 +92,23 @@ test('a traveller cancels a claimed request, and it leaves the agent’s queue',
   await page.getByRole('button', { name: 'Cancel request' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Cancel request' }).click();
   await expect(queued).toBeHidden();
+});
+
+test('a confirmation that came while the app was closed is told when it opens', async ({
+  newTraveller,
+  newStaff,
+}) => {
+  const [{ page, call }, agent] = [await newTraveller(), await newStaff('agent')];
+  const date = addDays(localDate(Date.now(), 'Pacific/Auckland'), 2);
+  const { id } = await call(requestTasting, {
+    body: { id: randomUUID(), wineryId, date, partySize: 2, window: 'morning' },
+  });
+  const notifications = await collectNotifications(page);
+  await page.goto('/app/more');
+  await expect.poll(() => storedFileNames(page)).toContain('push/seen-v1.json');
+
+  await page.goto('/health');
+  await agent.call(confirmRequest, { params: { id }, body: { confirmedTime: '10:30' } });
+  await page.goto('/app/more');
+  await expect.poll(() => notifications).toEqual(['Your tasting is confirmed']);
 });

@@ -1,5 +1,6 @@
 import { getSuggestedTour } from '@/core/api/catalogue';
 import { listEntries } from '@/core/api/journal';
+import { getAllowance } from '@/core/api/tours';
 
 import { expect, test } from './support/fixtures';
 import { openDraft } from './support/tours';
@@ -15,6 +16,7 @@ test('with no location permission, tours and check-in say why not, and journal a
   await page.getByRole('radio', { name: 'We have a sober driver' }).click();
   await expect(page.getByText('Tours need your location')).toBeVisible();
   await expect(button('Start the tour')).toBeDisabled();
+  expect((await call(getAllowance)).startsLeft).toBe(3);
 
   await page.goto(`/app/winery/${stopIds[0]}`);
   await expect(page.getByText('Checking in needs your precise location')).toBeVisible();

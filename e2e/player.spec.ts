@@ -155,14 +155,3 @@ test('a damaged download blocks Start with a retry, and a reload resumes the tou
   expect(await call(getAllowance)).toMatchObject({ startsLeft: 2 });
   expect((await call(getTour, { params: { id } })).status).toBe('active');
 });
-
-test('with no location permission a tour cannot start, and says why', async ({ newTraveller }) => {
-  const traveller = await newTraveller({ permissions: [] });
-  const { page, call } = traveller;
-  await openDraft(page, (await suggestedDrive(traveller)).choice);
-  await page.getByRole('button', { name: 'Start tour' }).click();
-  await page.getByRole('radio', { name: 'We have a sober driver' }).click();
-  await expect(page.getByText('Tours need your location')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Start the tour' })).toBeDisabled();
-  expect((await call(getAllowance)).startsLeft).toBe(3);
-});
