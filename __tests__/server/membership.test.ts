@@ -8,6 +8,7 @@ import { grantMembership, listGrants, revokeGrant } from '@/core/api/membershipS
 import { getEpisode, listEpisodes } from '@/core/api/podcasts';
 import { episodes, type EpisodeRow } from '@/server/db/schema/catalogue';
 import { changeCatalogue } from '@/server/features/catalogue/snapshot';
+import { addTerm } from '@/server/features/membership/entitlements';
 
 import { addRegion } from './support/places';
 import { serverForFile } from './support/sharedServer';
@@ -41,6 +42,12 @@ describe('membership', () => {
     const user = await production.signIn();
     expect(await user.call(listLocalProducts)).toEqual({ items: [] });
     await expect(user.call(purchaseLocally, aMonth())).rejects.toMatchObject({ status: 403 });
+  });
+
+  it('from the demo’s billing does not count in production', async () => {
+    const user = await production.signIn();
+    await addTerm(production.ctx, { ...aMonth().body, userId: user.id, source: 'local' });
+    expect((await user.call(getMe)).membership).toBe('free');
   });
 
   it('is granted and taken back by an administrator', async () => {

@@ -1,3 +1,4 @@
+import { weakMemo } from '@/core/collections';
 import type { Db } from '@/server/db/database';
 
 /**
@@ -8,10 +9,5 @@ export function preparedQuery<Statement>(
   name: string,
   build: (db: Db) => { prepare(name: string): Statement },
 ): (db: Db) => Statement {
-  const statements = new WeakMap<Db, Statement>();
-  return (db) => {
-    const statement = statements.get(db) ?? build(db).prepare(name);
-    statements.set(db, statement);
-    return statement;
-  };
+  return weakMemo((db: Db) => build(db).prepare(name));
 }

@@ -5,9 +5,10 @@ import type { FastifyRequest } from 'fastify';
 
 import type { User } from '@/core/api/accounts';
 import { DAY_MS, isoAfter } from '@/core/time/zones';
-import { perServer, type Context } from '@/server/context';
+import type { Context } from '@/server/context';
 import { broadcast, type Topic } from '@/server/db/broadcast';
 import type { Db } from '@/server/db/database';
+import { preparedQuery } from '@/server/db/prepared';
 import { sessions, users } from '@/server/db/schema/accounts';
 import { toUser, userColumns } from '@/server/features/accounts/users';
 
@@ -16,9 +17,9 @@ const SESSION_LIFE_MS = 365 * DAY_MS;
 /** A user's sessions or role changed, so their open sockets must prove themselves again. */
 export const accessChanged: Topic<string> = { name: 'accessChanged' };
 
-const sessionLookup = perServer((ctx) =>
-  ctx.db
-    .select(userColumns(ctx))
+const sessionLookup = preparedQuery('session_lookup', (db) =>
+  db
+    .select(userColumns(db, sql.placeholder('mode')))
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
@@ -27,8 +28,7 @@ const sessionLookup = perServer((ctx) =>
         gt(sessions.expiresAt, sql.placeholder('now')),
         isNull(users.closedAt),
       ),
-    )
-    .prepare('session_lookup'),
+    ),
 );
 
 export function bearerToken({ headers }: FastifyRequest): string {
@@ -48,7 +48,8 @@ export async function openSession(ctx: Context, userId: string): Promise<string>
 export async function userForToken(ctx: Context, token: string): Promise<User | undefined> {
   if (!token) return undefined;
   const now = ctx.now();
-  const [row] = await sessionLookup(ctx).execute({ tokenHash: hashToken(token), now });
+  const { mode } = ctx.settings;
+  const [row] = await sessionLookup(ctx.db).execute({ tokenHash: hashToken(token), now, mode });
   return row && toUser(row, now);
 }
 

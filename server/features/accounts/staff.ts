@@ -26,7 +26,7 @@ export async function assignRole(
 
 export async function readStaff(ctx: Context) {
   const rows = await ctx.db
-    .select(userColumns(ctx))
+    .select(userColumns(ctx.db, ctx.settings.mode))
     .from(users)
     .where(isNotNull(users.role))
     .orderBy(users.role, users.contact);

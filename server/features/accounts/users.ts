@@ -1,12 +1,23 @@
 import { randomBytes } from 'node:crypto';
 
-import { and, eq, getTableColumns, isNull, max, ne, sql, type AnyColumn } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  isNull,
+  max,
+  ne,
+  or,
+  sql,
+  type AnyColumn,
+  type Placeholder,
+} from 'drizzle-orm';
 import type { z } from 'zod';
 
 import type { updateMe, User } from '@/core/api/accounts';
 import { found, Refusal } from '@/core/refusal';
 import { monthAround } from '@/core/time/zones';
-import type { Context } from '@/server/context';
+import type { Context, Settings } from '@/server/context';
 import { onlyRow, sqlStateOf, UNIQUE_VIOLATION, type Db } from '@/server/db/database';
 import { entitlements, users } from '@/server/db/schema/accounts';
 import { lockStandings, recountUser } from '@/server/features/leaderboards/standings';
@@ -21,8 +32,8 @@ export function staffName({ displayName, contact }: Record<'displayName' | 'cont
 }
 
 /** The columns that `toUser` needs. Production ignores memberships that the demo's billing granted. */
-export function userColumns({ db, settings }: Context) {
-  const counted = settings.mode === 'serve' ? ne(entitlements.source, 'local') : undefined;
+export function userColumns(db: Db, mode: Settings['mode'] | Placeholder) {
+  const counted = or(ne(entitlements.source, 'local'), sql`${mode}::text = 'demo'`);
   const latestExpiry = db
     .select({ until: max(entitlements.expiresAt) })
     .from(entitlements)
@@ -47,7 +58,7 @@ export function toUser(row: UserRow & { entitledUntil: string | null }, now: str
 
 export async function readUser(ctx: Context, id: string, db: Db = ctx.db): Promise<User> {
   const [row] = await db
-    .select(userColumns(ctx))
+    .select(userColumns(ctx.db, ctx.settings.mode))
     .from(users)
     .where(and(eq(users.id, id), isNull(users.closedAt)));
   return toUser(found(row, 'User'), ctx.now());
