@@ -27,7 +27,7 @@ export function placeOf(catalogue: Catalogue, wineryId: string): Place | undefin
 export function withPlaces(catalogue: Catalogue, rows: CheckInRow[]): Visit[] {
   return rows.flatMap((row) => {
     const place = placeOf(catalogue, row.wineryId);
-    return place ? [{ ...row, place }] : [];
+    return place ? [{ place, ...row }] : [];
   });
 }
 

@@ -8,7 +8,7 @@ const WINERY_COLUMNS = IMPORT_FIELDS.filter((field) => field !== 'position');
 export function wineriesAsCsv(catalogue: Catalogue, regionId?: string): string {
   const rows = matchingRecords(catalogue, 'wineries', { regionId }).map((winery) => {
     const region = catalogue.regions.get(winery.regionId);
-    return { ...winery, region: region?.name, country: region?.country };
+    return { region: region?.name, country: region?.country, ...winery };
   });
   return toCsv(WINERY_COLUMNS, rows);
 }

@@ -4,24 +4,18 @@ import {
   type RecordKind,
   type RecordLine,
 } from '@/core/api/editorialStaff';
-import { weakMemo } from '@/core/collections';
+import { groupBy, weakMemo } from '@/core/collections';
 import { foldText } from '@/core/text/fold';
 import { perCatalogue, type Catalogue } from '@/server/features/catalogue/snapshot';
 import { titleOf, type AnyRow, type Rows } from '@/server/features/editorial/changes';
 
-function tally(keys: (string | null)[]): Map<string | null, number> {
-  const counts = new Map<string | null, number>();
-  for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
-  return counts;
-}
-
 const inUse = <Row extends AnyRow>(rows: ReadonlyMap<string, Row>) =>
   [...rows.values()].filter(({ status }) => status !== 'archived');
 
-const countsOf = perCatalogue(({ wineries, clips }) => ({
-  wineriesByRegion: tally(inUse(wineries).map(({ regionId }) => regionId)),
-  clipsByRegion: tally(inUse(clips).map(({ regionId }) => regionId)),
-  clipsByWinery: tally(inUse(clips).map(({ wineryId }) => wineryId)),
+const groupsOf = perCatalogue(({ wineries, clips }) => ({
+  wineriesByRegion: groupBy(inUse(wineries), ({ regionId }) => regionId),
+  clipsByRegion: groupBy(inUse(clips), ({ regionId }) => regionId),
+  clipsByWinery: groupBy(inUse(clips), ({ wineryId }) => wineryId),
 }));
 
 const DETAILS: {
@@ -30,12 +24,12 @@ const DETAILS: {
   regions: ({ id, country, exclusive }, catalogue) => ({
     country,
     forMembers: exclusive,
-    wineryCount: countsOf(catalogue).wineriesByRegion.get(id) ?? 0,
-    clipCount: countsOf(catalogue).clipsByRegion.get(id) ?? 0,
+    wineryCount: groupsOf(catalogue).wineriesByRegion.get(id)?.length ?? 0,
+    clipCount: groupsOf(catalogue).clipsByRegion.get(id)?.length ?? 0,
   }),
   wineries: ({ id, hours }, catalogue) => ({
     hours,
-    clipCount: countsOf(catalogue).clipsByWinery.get(id) ?? 0,
+    clipCount: groupsOf(catalogue).clipsByWinery.get(id)?.length ?? 0,
   }),
   clips: ({ kind, durationS, memberOnly, wineryId }, { wineries }) => ({
     kind,
@@ -88,18 +82,15 @@ export function recordPage<Kind extends RecordKind>(
   return { items, total: rows.length, nextCursor: end < rows.length ? String(end) : undefined };
 }
 
-export function regionPlaces({ wineries, clips }: Catalogue, id: string) {
+export function regionPlaces(catalogue: Catalogue, id: string) {
+  const { wineriesByRegion, clipsByRegion } = groupsOf(catalogue);
   return {
-    wineries: inUse(wineries)
-      .filter(({ regionId }) => regionId === id)
-      .sort((a, b) => a.name.localeCompare(b.name)),
-    clips: inUse(clips)
-      .filter(({ regionId }) => regionId === id)
-      .map((clip) => ({
-        id: clip.id,
-        name: clip.title,
-        lat: clip.triggerLat,
-        lng: clip.triggerLng,
-      })),
+    wineries: (wineriesByRegion.get(id) ?? []).toSorted((a, b) => a.name.localeCompare(b.name)),
+    clips: (clipsByRegion.get(id) ?? []).map((clip) => ({
+      id: clip.id,
+      name: clip.title,
+      lat: clip.triggerLat,
+      lng: clip.triggerLng,
+    })),
   };
 }

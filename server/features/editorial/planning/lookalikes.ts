@@ -1,6 +1,7 @@
 import Flatbush from 'flatbush';
 
-import { metresBetween, moveBy, type Position } from '@/core/geo/distance';
+import { METRES_PER_DEGREE, metresBetween, moveBy, type Position } from '@/core/geo/distance';
+import { boxAround } from '@/core/maps/box';
 import {
   likenessOf,
   nameKeys,
@@ -21,6 +22,13 @@ export function byCloseness(a: Lookalike<unknown>, b: Lookalike<unknown>): numbe
   return (
     LIKENESS_ORDER.indexOf(a.likeness) - LIKENESS_ORDER.indexOf(b.likeness) || a.metres - b.metres
   );
+}
+
+/** The items in the band of latitude where these places' lookalikes can lie. */
+export function inReachOf<Item extends Place>(places: Place[], items: Item[]): Item[] {
+  const [, south, , north] = boxAround(places);
+  const margin = SEARCH_RADIUS_M / METRES_PER_DEGREE;
+  return items.filter(({ lat }) => lat >= south - margin && lat <= north + margin);
 }
 
 /** The returned function lists the nearby items with a name like the place's, closest match first. */

@@ -2,6 +2,7 @@ import type { WineryRow } from '@/server/db/schema/catalogue';
 import type { Catalogue } from '@/server/features/catalogue/snapshot';
 import {
   byCloseness,
+  inReachOf,
   lookalikeFinder,
   type Lookalike,
   type Place,
@@ -55,7 +56,7 @@ export function matchWineries(catalogue: Catalogue, candidates: Candidate[]) {
   }
 
   const inFile = lookalikeFinder(candidates);
-  const inCatalogue = lookalikeFinder([...catalogue.wineries.values()]);
+  const inCatalogue = lookalikeFinder(inReachOf(candidates, [...catalogue.wineries.values()]));
   const pairs: (Lookalike<WineryRow> & { candidate: Candidate })[] = [];
   for (const candidate of candidates.filter((each) => !matches.has(each))) {
     const others = inFile(candidate).filter(({ item }) => {
