@@ -60,14 +60,22 @@ async function readOffers(ctx: Context, which: SQL): Promise<GuidedTour[]> {
     .where(and(which, isOnMarket))
     .orderBy(operators.name, guidedTours.title);
 
+  // Writing instants is most of the work left, and a region's tours tend to share their hours.
+  const written = new Map<number, string>();
+  function instantOf(ms: number): string {
+    const text = written.get(ms) ?? new Date(ms).toISOString();
+    written.set(ms, text);
+    return text;
+  }
+
   return rows.flatMap(({ tour, operator, packed, taken }) => {
     const region = sellingRegion(ctx, catalogue, operator.regionId);
     if (!region) return [];
     const unpack = ([id, date, startsAtMs, offered]: PackedDeparture): Departure => ({
       id,
       date,
-      startsAt: new Date(startsAtMs).toISOString(),
-      salesCloseAt: new Date(startsAtMs - tour.cutoffHours * HOUR_MS).toISOString(),
+      startsAt: instantOf(startsAtMs),
+      salesCloseAt: instantOf(startsAtMs - tour.cutoffHours * HOUR_MS),
       seatsLeft: Math.max(0, offered - (taken?.[id] ?? 0)),
     });
     return {
