@@ -1,9 +1,10 @@
 import { eq } from 'drizzle-orm';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { TOUR_MODES } from '@/core/tours/rules';
 import { wineries } from '@/server/db/schema/catalogue';
 import { changeCatalogue } from '@/server/features/catalogue/snapshot';
+import { roadCoverage } from '@/server/features/roads/coverage';
 import { openNetwork } from '@/server/routing/network';
 
 import { addRegion, addWinery } from './support/places';
@@ -60,4 +61,24 @@ test('a moved pin gets new legs, and its old ones are dropped', PATIENTLY, async
   expect((await reopened.leg('drive', pins.west, moved))?.distanceM).toBeCloseTo(6500, -2);
   await expect(reopened.leg('drive', pins.west, pins.hill)).rejects.toThrow(NOT_ROUTED_AHEAD);
   await expect(reopened.leg('bike', pins.hill, pins.west)).rejects.toThrow(NOT_ROUTED_AHEAD);
+});
+
+test('a slow survey of an older catalogue does not undo a newer one', PATIENTLY, async () => {
+  const network = await routedAhead(ctx);
+  const { nearestRoads } = network;
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  const asked = vi
+    .spyOn(network, 'nearestRoads')
+    .mockImplementationOnce((places) => released.then(() => nearestRoads(places)));
+  await addWinery(ctx, 'valley', pinAt([2, 0]));
+  const older = roadCoverage(ctx);
+  await vi.waitUntil(() => asked.mock.calls.length > 0, PATIENTLY);
+  const newest = await addWinery(ctx, 'valley', pinAt([3, 0]));
+  await roadCoverage(ctx);
+  release();
+  await older;
+
+  const { reopened } = await settledAndReopened();
+  expect((await reopened.leg('drive', pins.west, newest))?.distanceM).toBeCloseTo(2000, -2);
 });

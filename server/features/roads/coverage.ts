@@ -22,13 +22,18 @@ export async function roadCoverage(ctx: Context): Promise<RoadCoverage> {
   const network = currentNetwork(ctx);
   const cache = cacheOf(ctx);
   if (cache.latest?.catalogue !== catalogue || cache.latest.network !== network) {
-    cache.latest = { catalogue, network, coverage: survey(catalogue, network) };
+    const isLatest = () => cache.latest?.catalogue === catalogue;
+    cache.latest = { catalogue, network, coverage: survey(catalogue, network, isLatest) };
     cache.latest.coverage.catch(() => delete cache.latest);
   }
   return cache.latest.coverage;
 }
 
-async function survey(catalogue: Catalogue, network?: RoadNetwork): Promise<RoadCoverage> {
+async function survey(
+  catalogue: Catalogue,
+  network: RoadNetwork | undefined,
+  isLatest: () => boolean,
+): Promise<RoadCoverage> {
   const wineries = [...catalogue.wineries.values()].filter(({ status }) => status !== 'archived');
   const roads = (await network?.nearestRoads(wineries)) ?? [];
   const regions = new Map<string, 'full' | 'simplified' | 'none'>(
@@ -42,6 +47,7 @@ async function survey(catalogue: Catalogue, network?: RoadNetwork): Promise<Road
     if (regions.get(winery.regionId) !== 'simplified') regions.set(winery.regionId, road.kind);
   }
   const stops = wineries.filter((row) => routable.has(row.id) && isListed(catalogue, row));
-  network?.groundwork.followPins(stops);
+  // Surveys of quick successive edits can finish in any order.
+  if (isLatest()) network?.groundwork.followPins(stops);
   return { regions, routable, version: network?.version ?? 'none' };
 }
