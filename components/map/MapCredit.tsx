@@ -6,7 +6,11 @@ import { MAP_CREDIT } from '@/core/maps/style';
 const CREDIT_SIZE = 9;
 
 export function MapCredit({ bottom = 0 }: { bottom?: number }) {
-  return <Text style={[styles.credit, { bottom }]}>{MAP_CREDIT}</Text>;
+  return (
+    <Text allowFontScaling={false} style={[styles.credit, { bottom }]}>
+      {MAP_CREDIT}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -6,15 +6,24 @@ import { colors, radius, space, typeStyles } from '@/constants/theme';
 
 const RIM = 2;
 
-type MapDiscProps = { figure?: number; tone?: MapTone };
+export type MapDiscProps = { figure?: number; tone?: MapTone; isCluster?: boolean };
 
-/** A numbered stop, a cluster with its count or, with no figure, the traveller. */
-export function MapDisc({ figure, tone = 'wine' }: MapDiscProps) {
+/** A numbered stop, a cluster's count in a hollow ring or, with no figure, the traveller. */
+export function MapDisc({ figure, tone = 'wine', isCluster }: MapDiscProps) {
   const side = 2 * (RIM + (figure === undefined ? TRAVELLER_RADIUS : STOP_RADIUS));
   return (
-    <View style={[styles.disc, { backgroundColor: colors[tone], minWidth: side, height: side }]}>
+    <View
+      style={[
+        styles.disc,
+        { backgroundColor: colors[tone], minWidth: side, height: side },
+        isCluster && styles.ring,
+      ]}
+    >
       {figure !== undefined && (
-        <Text allowFontScaling={false} style={[styles.figure, tone === 'gold' && styles.onGold]}>
+        <Text
+          allowFontScaling={false}
+          style={[styles.figure, tone === 'gold' && styles.onGold, isCluster && styles.inRing]}
+        >
           {figure}
         </Text>
       )}
@@ -32,5 +41,7 @@ const styles = StyleSheet.create({
     borderColor: colors.raised,
   },
   figure: { ...typeStyles.label, color: colors.onBrand },
+  ring: { backgroundColor: colors.raised, borderColor: colors.wine },
+  inRing: { color: colors.wine },
   onGold: { color: colors.text },
 });

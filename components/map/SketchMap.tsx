@@ -77,7 +77,9 @@ export function SketchMap(props: MapCanvasProps) {
         return marker(pin.id, pin, image, () => onPinPress?.(pin.id));
       })}
       {clusters.map(({ key, count, box, ...at }) =>
-        marker(key, at, <MapDisc figure={count} />, () => setCloser({ box: box(), focus })),
+        marker(key, at, <MapDisc figure={count} isCluster />, () =>
+          setCloser({ box: box(), focus }),
+        ),
       )}
       {stops.map((stop) =>
         marker(stop.id, stop, <MapDisc figure={stop.number} tone={stop.tone} />, () =>

@@ -8,7 +8,7 @@ export const MAP_CREDIT = '© OpenStreetMap contributors · OpenMapTiles · Natu
 
 /** A printed touring map in the app's tones. */
 export const mapColors = {
-  land: '#F3ECD9',
+  land: '#EAE6CC',
   water: '#B4D0D0',
   vineyard: '#CBD7A3',
   wineCountry: '#9DB560',

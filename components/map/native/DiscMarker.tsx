@@ -1,15 +1,14 @@
 import { useEffect, useState } from 'react';
 import { Marker } from 'react-native-maps';
 
-import { MapDisc } from '@/components/map/MapDisc';
-import type { MapTone } from '@/components/map/mapTypes';
+import { MapDisc, type MapDiscProps } from '@/components/map/MapDisc';
 import { toLatLng } from '@/components/map/native/coordinates';
 import type { Position } from '@/core/geo/distance';
 
 const CENTRE = { x: 0.5, y: 0.5 };
 const FIRST_PAINT_MS = 300;
 
-type DiscMarkerProps = { at: Position; figure?: number; tone?: MapTone; onPress?: () => void };
+type DiscMarkerProps = MapDiscProps & { at: Position; onPress?: () => void };
 
 /** The map paints the disc into a bitmap once, so key it by its figure and tone. */
 export function DiscMarker({ at, onPress, ...disc }: DiscMarkerProps) {

@@ -125,6 +125,7 @@ export function PlatformMap(props: MapCanvasProps & { provider: 'google' | undef
             key={cluster.key}
             at={cluster}
             figure={cluster.count}
+            isCluster
             onPress={() => moveTo(atLeast(cluster.box()))}
           />
         ))}

@@ -133,9 +133,10 @@ export const MARKER_LAYERS: LayerSpecification[] = [
     source: 'pins',
     filter: isCluster,
     paint: {
-      'circle-color': palette.wine,
+      'circle-color': palette.raised,
       'circle-radius': ['step', ['get', 'point_count'], 13, 10, 15, 100, 17, 1000, 19],
       ...rim,
+      'circle-stroke-color': palette.wine,
     },
   },
   {
@@ -144,7 +145,7 @@ export const MARKER_LAYERS: LayerSpecification[] = [
     source: 'pins',
     filter: isCluster,
     layout: { 'text-field': ['get', 'point_count_abbreviated'], ...figure },
-    paint: { 'text-color': palette.onBrand },
+    paint: { 'text-color': palette.wine },
   },
   names('selected', 0, 0.3),
   {
