@@ -1,8 +1,9 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 
 import { groupBy } from '@/core/collections';
 import type { Position } from '@/core/geo/distance';
 import { TOUR_MODES, type TourMode } from '@/core/tours/rules';
+import { BUSYNESS_WINDOW_MS, watchBusyness } from '@/server/routing/busyness';
 import type { LegCache } from '@/server/routing/legCache';
 import { pinKey, pinOf, type RegionPin } from '@/server/routing/pins';
 import type { RegionLegs } from '@/server/routing/regionLegs';
@@ -36,6 +37,7 @@ export function startGroundwork(
     tours: new Map<string, Chore>(),
     regions: new Map<string, Chore>(),
   };
+  const isBusy = watchBusyness();
   let working: Promise<void> | undefined;
   let restTimer: NodeJS.Timeout | undefined;
   let isStopped = false;
@@ -47,6 +49,11 @@ export function startGroundwork(
       const queue = Object.values(queues).find(({ size }) => size > 0);
       const [name, chore] = [...(queue ?? [])].at(-1) ?? [];
       if (isStopped || !queue || !name || !chore) break;
+      // A low priority is not enough: the router would still share cores and caches with requests.
+      if (queue === queues.regions && isBusy()) {
+        await sleep(BUSYNESS_WINDOW_MS);
+        continue;
+      }
       const step = await chore.next().catch((error: unknown) => void (isStopped || onError(error)));
       if (step?.done !== false && queue.get(name) === chore) queue.delete(name);
     }
