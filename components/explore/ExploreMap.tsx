@@ -15,12 +15,12 @@ import { Chip } from '@/components/ui/Chip';
 import { Inline } from '@/components/ui/Layout';
 import { size, space } from '@/constants/theme';
 import type { Winery } from '@/core/api/catalogue';
-import { boxOfRegion, featuredRegion, isTourable } from '@/core/catalogue/featured';
+import { boxOfRegion, isTourable } from '@/core/catalogue/featured';
 import type { Position } from '@/core/geo/distance';
 import { atLeast, boxAround, boxNear, WORLD_BOX, type Box } from '@/core/maps/box';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useBottomClearance } from '@/hooks/useClearance';
-import { useUser } from '@/hooks/useUser';
+import { useFeaturedRegion } from '@/hooks/useFeaturedRegion';
 import { changeView, useCatalogueView } from '@/stores/catalogueView';
 import { useDraft } from '@/stores/draft';
 
@@ -37,7 +37,6 @@ type ExploreMapProps = {
 export function ExploreMap({ wineries, position, onAskPosition }: ExploreMapProps) {
   const { t } = useTranslation();
   const catalogue = useCatalogue();
-  const user = useUser();
   const clearance = useBottomClearance();
   const { text, regionId, selectedId, layout } = useCatalogueView();
   const hasDraft = useDraft(({ stopIds }) => stopIds.length > 0);
@@ -51,10 +50,7 @@ export function ExploreMap({ wineries, position, onAskPosition }: ExploreMapProp
   if (layout === 'map' && mapped.wineries !== wineries) setMapped({ wineries, text, regionId });
   const overlays = useExploreOverlays(mapped.wineries, mapped.regionId);
 
-  const featured = useMemo(
-    () => featuredRegion(catalogue, user, position),
-    [catalogue, user, position],
-  );
+  const featured = useFeaturedRegion(position);
   const draftRegionId = catalogue.wineryById.get(firstStopId ?? '')?.regionId;
   const region = catalogue.regionById.get(mapped.regionId ?? draftRegionId ?? '') ?? featured;
   const subject = useMemo(() => {

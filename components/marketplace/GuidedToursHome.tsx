@@ -10,16 +10,19 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { listGuidedRegions } from '@/core/api/marketplace';
 import { useRead } from '@/hooks/useApi';
 import { useCatalogue } from '@/hooks/useCatalogue';
+import { useFeaturedRegion } from '@/hooks/useFeaturedRegion';
+import { usePosition } from '@/hooks/usePosition';
 import { useUser } from '@/hooks/useUser';
 import { useDraft } from '@/stores/draft';
 
-/** Opens on the region that was asked for, else that of the draft tour, else one near home. */
+/** Opens on the region that was asked for, else that of the draft tour, else the one that Explore features. */
 export function GuidedToursHome() {
   const { t } = useTranslation();
   const { regionId } = useLocalSearchParams<{ regionId?: string }>();
   const { wineryById, regionById } = useCatalogue();
   const { homeCountry } = useUser();
   const draftRegionId = wineryById.get(useDraft((draft) => draft.stopIds[0]) ?? '')?.regionId;
+  const featured = useFeaturedRegion(usePosition().position);
   const [isPicking, setIsPicking] = useState(false);
   return (
     <Loaded inset read={useRead(listGuidedRegions)}>
@@ -27,6 +30,7 @@ export function GuidedToursHome() {
         const region =
           regions.find(({ id }) => id === regionId) ??
           regions.find(({ id }) => id === draftRegionId) ??
+          regions.find(({ id }) => id === featured?.id) ??
           regions.find(({ id }) => regionById.get(id)?.country === homeCountry) ??
           regions[0];
         if (!region)
