@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
@@ -15,6 +14,7 @@ import { answerError } from '@/server/http/errors';
 import { checkShape, MAX_BODY_BYTES } from '@/server/http/inputLimits';
 import { mountRoute } from '@/server/http/mountRoute';
 import { limitRates } from '@/server/http/rateLimits';
+import { addSecurityHeaders } from '@/server/http/securityHeaders';
 import { serveWebClients } from '@/server/http/webClients';
 
 const MAX_SOCKET_MESSAGE_BYTES = 1024;
@@ -53,19 +53,7 @@ export async function buildApp(ctx: Context, features: Feature[]): Promise<Fasti
     );
   });
 
-  const isSecure = ctx.settings.publicUrl.startsWith('https:');
-  await app.register(helmet, {
-    strictTransportSecurity: isSecure,
-    contentSecurityPolicy: {
-      directives: {
-        'img-src': ["'self'", 'data:', 'blob:'],
-        'media-src': ["'self'", 'data:', 'blob:'],
-        'connect-src': ["'self'", 'data:', 'blob:'],
-        'worker-src': ["'self'", 'blob:'],
-        'upgrade-insecure-requests': isSecure ? [] : null,
-      },
-    },
-  });
+  addSecurityHeaders(app, ctx.settings.publicUrl);
   await limitRates(app, ctx);
   await app.register(compress, {
     threshold: COMPRESS_FROM_BYTES,

@@ -6,6 +6,7 @@ import type { FastifyRequest } from 'fastify';
 import type { User } from '@/core/api/accounts';
 import { DAY_MS, isoAfter } from '@/core/time/zones';
 import type { Context } from '@/server/context';
+import { batchedLookup } from '@/server/db/batched';
 import { broadcast, type Topic } from '@/server/db/broadcast';
 import type { Db } from '@/server/db/database';
 import { preparedQuery } from '@/server/db/prepared';
@@ -19,17 +20,23 @@ export const accessChanged: Topic<string> = { name: 'accessChanged' };
 
 const sessionLookup = preparedQuery('session_lookup', (db) =>
   db
-    .select(userColumns(db, sql.placeholder('mode')))
+    .select({ tokenHash: sessions.tokenHash, ...userColumns(db, sql.placeholder('mode')) })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
       and(
-        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`,
         gt(sessions.expiresAt, sql.placeholder('now')),
         isNull(users.closedAt),
       ),
     ),
 );
+
+const userWithHash = batchedLookup(async (ctx, tokenHashes) => {
+  const now = ctx.now();
+  const rows = await sessionLookup(ctx.db).execute({ tokenHashes, now, mode: ctx.settings.mode });
+  return new Map(rows.map(({ tokenHash, ...row }) => [tokenHash, toUser(row, now)]));
+});
 
 export function bearerToken({ headers }: FastifyRequest): string {
   return /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
@@ -46,11 +53,7 @@ export async function openSession(ctx: Context, userId: string): Promise<string>
 }
 
 export async function userForToken(ctx: Context, token: string): Promise<User | undefined> {
-  if (!token) return undefined;
-  const now = ctx.now();
-  const { mode } = ctx.settings;
-  const [row] = await sessionLookup(ctx.db).execute({ tokenHash: hashToken(token), now, mode });
-  return row && toUser(row, now);
+  return token ? userWithHash(ctx, hashToken(token)) : undefined;
 }
 
 /** Revokes one token, or with none given all of the user's. */

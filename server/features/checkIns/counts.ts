@@ -1,18 +1,26 @@
-import { and, count, eq, not, sql } from 'drizzle-orm';
+import { and, count, not, sql } from 'drizzle-orm';
 
 import type { Context } from '@/server/context';
-import { onlyRow } from '@/server/db/database';
+import { batchedLookup } from '@/server/db/batched';
 import { preparedQuery } from '@/server/db/prepared';
 import { checkIns } from '@/server/db/schema/checkIns';
 
-const publicCount = preparedQuery('check_in_count', (db) =>
+const publicCounts = preparedQuery('check_in_counts', (db) =>
   db
-    .select({ total: count() })
+    .select({ wineryId: checkIns.wineryId, total: count() })
     .from(checkIns)
-    .where(and(eq(checkIns.wineryId, sql.placeholder('wineryId')), not(checkIns.private))),
+    .where(
+      and(sql`${checkIns.wineryId} = any(${sql.placeholder('wineryIds')})`, not(checkIns.private)),
+    )
+    .groupBy(checkIns.wineryId),
 );
 
+const countAt = batchedLookup(async ({ db }, wineryIds) => {
+  const rows = await publicCounts(db).execute({ wineryIds });
+  return new Map(rows.map(({ wineryId, total }) => [wineryId, total]));
+});
+
 /** A winery's public count. It leaves out private check-ins, and so those of closed accounts. */
-export async function checkInCount({ db }: Context, wineryId: string): Promise<number> {
-  return onlyRow(await publicCount(db).execute({ wineryId })).total;
+export async function checkInCount(ctx: Context, wineryId: string): Promise<number> {
+  return (await countAt(ctx, wineryId)) ?? 0;
 }

@@ -1,4 +1,4 @@
-import { and, eq, isNull, lt } from 'drizzle-orm';
+import { and, eq, isNull, lt, type Placeholder } from 'drizzle-orm';
 
 import type { User } from '@/core/api/accounts';
 import type { EntryBody, JournalEntry } from '@/core/api/journal';
@@ -15,7 +15,7 @@ import { withWinery } from '@/server/features/journal/wineryLabel';
 
 const KEEP_DELETED_MS = DAY_MS;
 
-export const liveEntriesOf = (userId: string) =>
+export const liveEntriesOf = (userId: string | Placeholder) =>
   and(eq(journalEntries.userId, userId), isNull(journalEntries.deletedAt));
 
 export async function readEntry(ctx: Context, userId: string, id: string): Promise<JournalEntry> {
