@@ -11,6 +11,8 @@ import { signInToDemo } from '@/__tests__/server/support/demoUser';
 import type { StaffRole } from '@/core/accounts/roles';
 import { addDays, instantAt, localDate, MINUTE_MS } from '@/core/time/zones';
 
+import { staffStorage, storageStateOf, travellerStorage, type Storage } from './signedIn';
+
 const BLENHEIM = { latitude: -41.5134, longitude: 173.9612, accuracy: 10 };
 const DESKTOP = { width: 1280, height: 860 };
 /** Days turn at the winery, and the leaderboard's month in UTC. */
@@ -21,12 +23,12 @@ export const demoUrl = () => process.env.DEMO_URL ?? '';
 
 type Opener = (
   options: BrowserContextOptions,
-  storage: Record<string, string>,
+  storage: Storage,
 ) => ReturnType<BrowserContext['newPage']>;
 
 async function asTraveller(open: Opener, options: BrowserContextOptions = {}) {
   const session = await signInToDemo(demoUrl());
-  const storage = { sessionToken: session.token, 'user-v1': JSON.stringify(session.user) };
+  const storage = travellerStorage(session);
   return {
     ...session,
     page: await open({ permissions: ['geolocation'], geolocation: BLENHEIM, ...options }, storage),
@@ -35,8 +37,7 @@ async function asTraveller(open: Opener, options: BrowserContextOptions = {}) {
 
 async function asStaff(open: Opener, role: StaffRole) {
   const session = await signInToDemo(demoUrl(), `${role}@demo.example`);
-  const staffSession = JSON.stringify({ state: { token: session.token }, version: 1 });
-  return { ...session, page: await open({ viewport: DESKTOP }, { staffSession }) };
+  return { ...session, page: await open({ viewport: DESKTOP }, staffStorage(session)) };
 }
 
 export type Traveller = Awaited<ReturnType<typeof asTraveller>>;
@@ -70,10 +71,9 @@ export const test = base.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const crashes: string[] = [];
     await use(async (options, storage) => {
-      const localStorage = Object.entries(storage).map(([name, value]) => ({ name, value }));
       const context = await browser.newContext({
         ...options,
-        storageState: { cookies: [], origins: [{ origin: demoUrl(), localStorage }] },
+        storageState: storageStateOf(demoUrl(), storage),
       });
       contexts.push(context.on('weberror', (error) => crashes.push(String(error.error().stack))));
       return context.newPage();
