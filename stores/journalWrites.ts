@@ -84,13 +84,20 @@ export async function eraseUnsentPhotos(userId: string): Promise<void> {
 
 /** A refused photo or winery is left out rather than let it cost the traveller their words. */
 async function saveWhatIsAllowed(entry: LocalEntry): Promise<LeftOut> {
+  const { photoFile } = entry;
+  const earlierKey = photoFile && uploadedKeys.get(photoFile);
   try {
-    const photoKey = entry.photoFile ? await upload(entry.photoFile) : entry.photoKey;
+    const photoKey = photoFile ? (earlierKey ?? (await upload(photoFile))) : entry.photoKey;
     await call(saveEntry, { params: { id: entry.id }, body: { ...entry, photoKey } });
     return undefined;
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    if ((entry.photoFile ?? entry.photoKey) && PHOTO_REFUSALS.includes(error.code)) {
+    // The server keeps a photo only for a day without its entry.
+    if (earlierKey && error.code === 'unknownPhoto') {
+      uploadedKeys.delete(photoFile);
+      return saveWhatIsAllowed(entry);
+    }
+    if ((photoFile ?? entry.photoKey) && PHOTO_REFUSALS.includes(error.code)) {
       await saveWhatIsAllowed({ ...entry, photoKey: null, photoFile: undefined });
       return 'photo';
     }
@@ -100,8 +107,6 @@ async function saveWhatIsAllowed(entry: LocalEntry): Promise<LeftOut> {
 }
 
 async function upload(photoFile: string): Promise<string> {
-  const known = uploadedKeys.get(photoFile);
-  if (known) return known;
   const uri = await fileUri(photoFile);
   if (!uri) throw new Refusal(400, 'noFile', 'The photo is no longer on this phone');
   const { photoKey } = await call(uploadPhoto, { form: await photoForm(uri) });

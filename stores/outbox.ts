@@ -153,6 +153,10 @@ function ownQueue(): Promise<Queue> {
   return queue;
 }
 
+useSession.subscribe(({ user }) => {
+  if (current && current.accountId !== user?.id) closeQueue();
+});
+
 function closeQueue(): void {
   void current?.queue.then((queue) => queue.close());
   current = undefined;

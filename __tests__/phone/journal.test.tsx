@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as picker from 'expo-image-picker';
 
@@ -8,8 +9,10 @@ import { deleteEntry, listEntries, saveEntry, uploadPhoto } from '@/core/api/jou
 import type { LocalEntry } from '@/core/journal/unsent';
 import { Refusal } from '@/core/refusal';
 import { call } from '@/services/api';
+import { useConnection } from '@/stores/connection';
 import { deleteFromJournal, removeSentPhotos, saveToJournal } from '@/stores/journalWrites';
 import { runOutbox, useOutbox } from '@/stores/outbox';
+import { beginSession, signOut, useSession } from '@/stores/session';
 
 import { storedFiles } from './support/fakeFiles';
 import { fakeServer } from './support/fakeServer';
@@ -94,6 +97,68 @@ test('a refused photo and a refused winery do not cost the text', async () => {
     photoKey: null,
     wineryId: null,
   });
+});
+
+test('a photo that the server let go while its entry waited for a signal goes up again', async () => {
+  const keys = ['swept.jpg', 'fresh.jpg'];
+  fakeServer.on(uploadPhoto, () => {
+    fakeServer.isReachable = keys.length === 1;
+    return { photoKey: keys.shift() ?? '' };
+  });
+  fakeServer.on(saveEntry, ({ body }) =>
+    body.photoKey === 'swept.jpg' ? Promise.reject(new Refusal(404, 'unknownPhoto', 'No')) : entry,
+  );
+  await saveToJournal(entry, 'file:///cache/picked.jpg');
+  await waitFor(() => expect(useConnection.getState().isOnline).toBe(false));
+  fakeServer.isReachable = true;
+  await call(getServerInfo);
+  await emptyOutbox();
+  expect(sentTo(saveEntry).at(-1)?.body).toMatchObject({ photoKey: 'fresh.jpg' });
+});
+
+test('an upload that outlasts its session does not put the entry in the next account', async () => {
+  let finishUpload = () => {};
+  fakeServer.on(
+    uploadPhoto,
+    () => new Promise((resolve) => (finishUpload = () => resolve({ photoKey: 'slow.jpg' }))),
+  );
+  await saveToJournal(entry, 'file:///cache/picked.jpg');
+  await waitFor(() => expect(sentTo(uploadPhoto)).toHaveLength(1));
+  await signOut();
+  await beginSession('other-token', { ...traveller, id: 'someone-else' });
+  finishUpload();
+  await saveToJournal({ ...entry, wineName: 'Their own' });
+  await emptyOutbox();
+  expect(sentTo(saveEntry).map(({ body }) => body.wineName)).toEqual(['Their own']);
+
+  fakeServer.on(uploadPhoto, () => ({ photoKey: 'uploaded.jpg' }));
+  await signOut();
+  await signInAs();
+  stops.push(runOutbox());
+  await waitFor(() => expect(sentTo(saveEntry).at(-1)?.body.wineName).toBe(entry.wineName));
+  await emptyOutbox();
+});
+
+test('a write made as one account leaves is not sent as the next', async () => {
+  stops.splice(0).forEach((stop) => stop());
+  const sentWith = jest.fn();
+  fakeServer.on(saveEntry, () => {
+    sentWith(useSession.getState().token);
+    return entry;
+  });
+  let finishSaving = () => {};
+  const slowDisk = new Promise<void>((resolve) => (finishSaving = resolve));
+  jest.mocked(AsyncStorage.getAllKeys).mockImplementationOnce(() => slowDisk.then(() => []));
+  const saving = saveToJournal(entry);
+  await beginSession('other-token', { ...traveller, id: 'someone-else' });
+  finishSaving();
+  await saving;
+
+  await signInAs();
+  stops.push(runOutbox());
+  await waitFor(() => expect(sentWith).toHaveBeenCalled());
+  await emptyOutbox();
+  expect(sentWith.mock.calls).toEqual([['test-token']]);
 });
 
 test('an entry that is refused outright stays on the phone until a correction goes through', async () => {

@@ -36,7 +36,7 @@ export type ApiCall = <E extends Endpoint>(
   ...args: InputArgs<E>
 ) => Promise<Answer<E>>;
 
-/** The returned function resolves with the answer, or throws a `Refusal` or a `NoAnswer`. */
+/** The returned function resolves with the answer, or throws: mostly a `Refusal` or a `NoAnswer`. */
 export function createApiCall({
   baseUrl,
   readToken,
@@ -72,6 +72,9 @@ export function createApiCall({
         throw new NoAnswer(timedOut ? 'timeout' : 'offline');
       });
 
+    // What the caller did next would be done as whoever has signed in since.
+    if (token && token !== readToken()) throw new Error('The session ended before its answer came');
+
     const { status, data, headers } = response;
     const isJson = String(headers['content-type']).startsWith('application/json');
     // A Wi-Fi login page answers anything with its own HTML: that is not our server speaking.
@@ -84,7 +87,7 @@ export function createApiCall({
 
     const refusal = status < 500 && refusalAnswer.safeParse(isFile ? JSON.parse(data) : data).data;
     if (!refusal) throw new NoAnswer('serverFault');
-    if (status === 401 && token && token === readToken()) onSignedOut?.();
+    if (status === 401 && token) onSignedOut?.();
     throw new Refusal(status, refusal.code, refusal.message, refusal.details);
   };
 }
