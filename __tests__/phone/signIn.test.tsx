@@ -40,6 +40,18 @@ it('signs in with a code, shows a wrong one, and keeps the token in the keychain
   expect([...keychain.items.values()]).toEqual(['fresh-token']);
 });
 
+it('still takes the code that came when sending another is refused', async () => {
+  fakeServer.on(requestCode, () => ({}));
+  renderScreens({ index: SignIn });
+  fireEvent.changeText(screen.getByLabelText('Email or phone number'), traveller.contact);
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  const sendAgain = await screen.findByRole('button', { name: 'Send again' });
+  fakeServer.on(requestCode, () => Promise.reject(new Refusal(429, 'tooManyCodes', 'Too many')));
+  fireEvent.press(sendAgain);
+  expect(await screen.findByText('Too many')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Sign-in code')).toBeOnTheScreen();
+});
+
 it('returns to sign-in on a 401, but not while a tour is moving', async () => {
   await signInAs();
   holdSignIn(true);

@@ -25,6 +25,7 @@ export const account = {
     useDemoCode: 'Use this code',
     verify: 'Sign in',
     resend: 'Send again',
+    resent: 'A new code is on its way. Only the newest works.',
     change: 'Change address',
   },
   welcome: {
