@@ -149,8 +149,12 @@ test('a damaged download blocks Start with a retry, and a reload resumes the tou
   await page.unrouteAll({ behavior: 'wait' });
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByText('You’re at')).toBeVisible();
-  await page.goto('/app/tours');
+  await page.goto('/app/');
   await page.getByRole('button', { name: 'Resume tour' }).click();
+  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Journal' }).click();
+  await page.getByRole('button', { name: 'Tour under way' }).click();
   await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
   expect(await call(getAllowance)).toMatchObject({ startsLeft: 2 });
   expect((await call(getTour, { params: { id } })).status).toBe('active');

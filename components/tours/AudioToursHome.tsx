@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActiveTourCard } from '@/components/player/ActiveTourCard';
 import { BikeLoopSheet } from '@/components/tours/BikeLoopSheet';
 import { DraftCard } from '@/components/tours/DraftCard';
 import { StartsLeft } from '@/components/tours/StartsLeft';
@@ -37,7 +36,6 @@ export function AudioToursHome() {
         onEndReached={tours.loadMore}
         ListHeaderComponent={
           <Column gap="md">
-            <ActiveTourCard />
             <DraftCard />
             <Inline>
               {hasDraft && (

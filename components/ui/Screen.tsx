@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 
 import { OfflineBanner } from '@/components/ui/Banner';
@@ -6,6 +6,9 @@ import { Footer } from '@/components/ui/Footer';
 import { Header, type HeaderProps } from '@/components/ui/Header';
 import { colors, space } from '@/constants/theme';
 import { useBottomClearance } from '@/hooks/useClearance';
+
+/** What every screen shows under its header. */
+export const UnderHeader = createContext<ReactNode>(null);
 
 type ScreenProps = HeaderProps & {
   children: ReactNode;
@@ -28,6 +31,7 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <Header {...header} />
+      {use(UnderHeader)}
       {offlineBanner && <OfflineBanner />}
       {scroll ? (
         <ScrollView

@@ -12,8 +12,6 @@ export const player = {
   none: { title: 'No tour is under way', action: 'Go to Tours' },
   active: {
     running: 'Tour under way',
-    stopped: 'Tour waiting',
-    open: 'Open the player',
     resume: 'Resume tour',
   },
   leg: {

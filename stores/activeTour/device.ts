@@ -1,10 +1,11 @@
-import { awaitsResume, currentLeg, stopOf } from '@/core/engine/standing';
+import { awaitsResume } from '@/core/engine/standing';
 import { t } from '@/i18n';
 import { joinLockScreen, leaveLockScreen } from '@/services/audio/narration';
 import { keepScreenAwake, whenInForeground } from '@/services/foreground';
 import { isLocationSwitchedOn, startTracking, stopTracking } from '@/services/location/tracking';
 import type { TourControls } from '@/services/tourControls';
 import { useActiveTour, type ActiveTour } from '@/stores/activeTour/store';
+import { describeWhereabouts } from '@/stores/activeTour/wording';
 import {
   isPrecise,
   requestLocationAccess,
@@ -54,7 +55,8 @@ export function switchOff(): void {
   holdSignIn(false);
 }
 
-export function controlsFor({ plan, state }: ActiveTour): TourControls | null {
+export function controlsFor(tour: ActiveTour): TourControls | null {
+  const { plan, state } = tour;
   if (state.status !== 'active') return null;
   if (!useActiveTour.getState().isRunning) {
     return {
@@ -63,8 +65,7 @@ export function controlsFor({ plan, state }: ActiveTour): TourControls | null {
       body: t('player.controls.stoppedBody'),
     };
   }
-  const name = stopOf(plan, state.visit?.stopId ?? currentLeg(state)?.toId)?.name ?? '';
-  const title = t(state.visit ? 'player.atNamed' : 'player.nextNamed', { name });
+  const title = describeWhereabouts(tour);
   if (awaitsResume(state)) {
     return { look: 'paused', title, body: t('player.paused') };
   }

@@ -1,10 +1,18 @@
 import type { Turn } from '@/core/api/tours';
+import { currentLeg, stopOf } from '@/core/engine/standing';
 import type { Bend, Prompt } from '@/core/engine/types';
 import { t } from '@/i18n';
 import { METRES_PER_FOOT, METRES_PER_MILE, type Units } from '@/i18n/formats';
+import type { ActiveTour } from '@/stores/activeTour/store';
 
 /** Nearer than this, a turn is "now" and a distance would only be in the way. */
 const AT_HAND_M = 70;
+
+/** "At Cloudy Bay" or "Next: Framingham". */
+export function describeWhereabouts({ plan, state }: ActiveTour): string {
+  const name = stopOf(plan, state.visit?.stopId ?? currentLeg(state)?.toId)?.name ?? '';
+  return t(state.visit ? 'player.atNamed' : 'player.nextNamed', { name });
+}
 
 export function describeTurn(turn: Turn | Bend): string {
   return 'bend' in turn ? t(`player.bends.${turn.bend}`) : turn.instruction;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Player } from '@/components/player/Player';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, UnderHeader } from '@/components/ui/Screen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { stopPreview } from '@/stores/activeTour/preview';
 import { useActiveTour } from '@/stores/activeTour/store';
@@ -18,7 +18,9 @@ export default function TourPlayer() {
 
   if (tour)
     return tour.state.status === 'active' ? (
-      <Player tour={tour} />
+      <UnderHeader value={null}>
+        <Player tour={tour} />
+      </UnderHeader>
     ) : (
       <Redirect href={`/tour/summary/${tour.id}`} />
     );
