@@ -13,7 +13,7 @@ import { BookTastingButton } from '@/components/concierge/BookTastingButton';
 import { WineryJournal } from '@/components/journal/WineryJournal';
 import { RegionGuidedTours } from '@/components/marketplace/RegionGuidedTours';
 import { RegionPodcasts } from '@/components/podcasts/RegionPodcasts';
-import { AddToTourButton } from '@/components/tours/AddToTourButton';
+import { TourFooter } from '@/components/tours/TourFooter';
 import { Banner } from '@/components/ui/Banner';
 import { Column, Inline } from '@/components/ui/Layout';
 import { Row, RowGroup } from '@/components/ui/Row';
@@ -39,7 +39,7 @@ export function WineryPage({ winery, region }: { winery: Winery; region: Region 
   const areas = useMemo(() => [{ id: region.id, outline: region.bounds }], [region]);
 
   return (
-    <Screen title={name} footer={listed && routable && <AddToTourButton wineryId={id} />}>
+    <Screen title={name} footer={listed && routable && <TourFooter wineryId={id} />}>
       <PageMap
         height={MAP_HEIGHT}
         label={t('explore.winery.mapLabel', { name })}

@@ -49,7 +49,7 @@ export function WinerySheet({ winery, region, onClose }: WinerySheetProps) {
           label={t('explore.winery.details')}
           onPress={() => router.push(`/winery/${id}`)}
         />
-        {routable && <AddToTourButton grow wineryId={id} />}
+        {routable && <AddToTourButton wineryId={id} />}
       </Inline>
     </DockCard>
   );

@@ -5,14 +5,13 @@ import { MAX_STOPS } from '@/core/tours/rules';
 import { showToast } from '@/services/toast';
 import { addStop, removeStop, useDraft } from '@/stores/draft';
 
-type AddToTourButtonProps = { wineryId: string; grow?: boolean };
-
-export function AddToTourButton({ wineryId, grow }: AddToTourButtonProps) {
+/** Shares the width of an `Inline`. */
+export function AddToTourButton({ wineryId }: { wineryId: string }) {
   const { t } = useTranslation();
   const isAdded = useDraft((draft) => draft.stopIds.includes(wineryId));
   return isAdded ? (
     <Button
-      grow={grow}
+      grow
       kind="secondary"
       icon="check"
       label={t('tours.added')}
@@ -21,7 +20,7 @@ export function AddToTourButton({ wineryId, grow }: AddToTourButtonProps) {
     />
   ) : (
     <Button
-      grow={grow}
+      grow
       icon="add"
       label={t('tours.add')}
       onPress={() => addStop(wineryId) || showToast(t('tours.full', { count: MAX_STOPS }))}

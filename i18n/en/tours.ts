@@ -1,6 +1,7 @@
 export const tours = {
   add: 'Add to tour',
   added: 'In your tour',
+  see: 'See the tour',
   removeLabel: 'In your tour. Remove it',
   full: 'A tour has at most {{count}} stops.',
   stops_one: '{{count}} stop',
