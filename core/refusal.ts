@@ -21,3 +21,10 @@ export function found<T>(record: T | null | undefined, what: string): T {
 export function isRefusal(error: unknown, code?: string): error is Refusal {
   return error instanceof Refusal && (code === undefined || error.code === code);
 }
+
+/** Signed out, timed out or too fast: no rule has spoken, so the call is worth making again. */
+const PASSING_STATUSES = [401, 408, 429];
+
+export function isLastingRefusal(error: unknown): error is Refusal {
+  return isRefusal(error) && !PASSING_STATUSES.includes(error.status);
+}

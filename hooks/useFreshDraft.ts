@@ -24,7 +24,7 @@ export function useFreshDraft(timeZone: string | undefined): void {
 function dropPastStart(timeZone: string): void {
   const { leaveAt } = useDraft.getState();
   if (leaveAt && instantAt(leaveAt.date, leaveAt.time, timeZone).getTime() < Date.now())
-    changeDraft({ leaveAt: undefined });
+    changeDraft({ leaveAt: null });
 }
 
 async function renewOrigin(): Promise<void> {

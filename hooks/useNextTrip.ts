@@ -26,7 +26,7 @@ export function useNextTrip(): (regionId: string) => void {
 
     const { stopIds, day, startTime } = trip;
     const replaced = useDraft.getState();
-    newDraft({ stopIds, leaveAt: startTime ? { date: day, time: startTime } : undefined });
+    newDraft({ stopIds, leaveAt: startTime ? { date: day, time: startTime } : null });
     router.push('/tour/builder');
     const undo = { label: t('common.undo'), onPress: () => newDraft(replaced) };
     showToast(

@@ -2,28 +2,26 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import type { RouteChoice } from '@/core/api/tours';
+import type { RouteChoice, Timetable } from '@/core/api/tours';
 import type { Position } from '@/core/geo/distance';
 import { MAX_STOPS } from '@/core/tours/rules';
 import { storedAs } from '@/stores/persisted';
 import { onAccountLeft } from '@/stores/session';
 
 /** The tour being built. Its `id` becomes the tour's id on Start. */
-export type Draft = RouteChoice & {
-  id: string;
-  /** When `origin` was read, in milliseconds. */
-  locatedAt?: number;
-  /** The day's start as YYYY-MM-DD and HH:mm at the first stop. Unset means now, or the next morning. */
-  leaveAt?: { date: string; time: string };
-  /** Minutes at each stop, where they differ from the default. */
-  stayMinutes: Record<string, number>;
-};
+export type Draft = RouteChoice &
+  Timetable & {
+    id: string;
+    /** When `origin` was read, in milliseconds. */
+    locatedAt?: number;
+  };
 
 const blankDraft = (): Draft => ({
   id: randomUUID(),
   mode: 'drive',
   loop: false,
   stopIds: [],
+  leaveAt: null,
   stayMinutes: {},
 });
 
@@ -32,6 +30,11 @@ export const useDraft = create<Draft>()(persist(blankDraft, storedAs('draft')));
 /** Replaces the draft. With no argument it clears it, as after Start. */
 export function newDraft(fields: Partial<Draft> = {}): void {
   useDraft.setState({ ...blankDraft(), ...fields }, true);
+}
+
+/** What the server keeps of a draft. The traveller's position stays on the phone. */
+export function savedPart({ mode, loop, stopIds, leaveAt, stayMinutes }: RouteChoice & Timetable) {
+  return { mode, loop, stopIds, leaveAt, stayMinutes };
 }
 
 export function changeDraft(changes: Partial<Omit<Draft, 'id'>>): void {

@@ -1,62 +1,74 @@
 import debounce from 'lodash.debounce';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
 
 import { deleteDraft, saveDraft } from '@/core/api/tours';
-import { isRefusal } from '@/core/refusal';
+import { isLastingRefusal } from '@/core/refusal';
+import { describeFailure } from '@/i18n/formats';
 import { call } from '@/services/api';
 import { refreshReads } from '@/services/queries';
+import { showToast } from '@/services/toast';
 import { onBackOnline } from '@/stores/connection';
-import { useDraft, type Draft } from '@/stores/draft';
+import { savedPart, useDraft } from '@/stores/draft';
+import { storedAs } from '@/stores/persisted';
 import { onAccountLeft } from '@/stores/session';
 
 const SAVE_AFTER_MS = 800;
 
-/** By id, so that a draft which another replaces while offline is still saved later. */
-const unsaved = new Map<string, Draft>();
+/** By id and on disk, so that a draft which another replaces while offline is still saved later. */
+export const useUnsavedDrafts = create<Record<string, ReturnType<typeof savedPart>>>()(
+  persist(() => ({}), storedAs('unsavedDrafts')),
+);
+
 let saving = Promise.resolve();
 
 const saveSoon = debounce(() => (saving = saving.then(saveAll)), SAVE_AFTER_MS);
 
 /** Saves each change of the draft to the server. Returns the function that stops. */
 export function keepDraftsSaved(): () => void {
-  function queue(draft: Draft) {
-    unsaved.set(draft.id, draft);
-    saveSoon();
-  }
-  if (useDraft.getState().stopIds.length > 0) queue(useDraft.getState());
   const stops = [
     useDraft.subscribe((draft, before) => {
       const wasEmptied = draft.id === before.id && before.stopIds.length > 0;
-      if (draft.stopIds.length > 0 || wasEmptied) queue(draft);
+      if (draft.stopIds.length > 0 || wasEmptied)
+        useUnsavedDrafts.setState({ [draft.id]: savedPart(draft) });
     }),
+    useUnsavedDrafts.subscribe(saveSoon),
     onBackOnline(saveSoon),
     saveSoon.cancel,
   ];
+  saveSoon();
   return () => stops.forEach((stop) => stop());
 }
 
 export async function discardDraft(id: string): Promise<void> {
-  unsaved.delete(id);
+  forget(id);
   await saving;
   await call(deleteDraft, { params: { id } });
   await refreshReads();
 }
 
 async function saveAll(): Promise<void> {
-  if (unsaved.size === 0) return;
-  for (const [id, draft] of unsaved) {
-    const { mode, loop, stopIds } = draft;
+  const unsaved = Object.entries(useUnsavedDrafts.getState());
+  if (unsaved.length === 0) return;
+  for (const [id, body] of unsaved) {
     const params = { id };
     try {
-      await (stopIds.length > 0
-        ? call(saveDraft, { params, body: { mode, loop, stopIds } })
+      await (body.stopIds.length > 0
+        ? call(saveDraft, { params, body })
         : call(deleteDraft, { params }));
     } catch (error) {
-      // A refusal means that the draft has since become a tour, or is gone.
-      if (!isRefusal(error)) return;
+      if (!isLastingRefusal(error)) return;
+      // Any other means that the draft has since become a tour, or is gone.
+      if (error.code === 'tooManyDrafts') showToast(describeFailure(error));
     }
-    if (unsaved.get(id) === draft) unsaved.delete(id);
+    if (useUnsavedDrafts.getState()[id] === body) forget(id);
   }
   void refreshReads();
 }
 
-onAccountLeft(() => unsaved.clear());
+function forget(id: string): void {
+  const others = Object.entries(useUnsavedDrafts.getState()).filter(([other]) => other !== id);
+  useUnsavedDrafts.setState(Object.fromEntries(others), true);
+}
+
+onAccountLeft(() => useUnsavedDrafts.setState({}, true));

@@ -87,7 +87,7 @@ it('renews the position and the start time of a draft left since yesterday', asy
   open('/tour/builder');
   await screen.findByText('Where you are');
   await screen.findByText('20 min');
-  expect(useDraft.getState()).toMatchObject({ origin: place([-100]), leaveAt: undefined });
+  expect(useDraft.getState()).toMatchObject({ origin: place([-100]), leaveAt: null });
 });
 
 it('shows the leg in the player, and locks typing above 10 km/h', async () => {

@@ -217,6 +217,23 @@ describe('drafts', () => {
     expect((await user.call(api.listTours)).items).toEqual([]);
   });
 
+  test('keep their start time and their stops’ stays, also through a refused start', async () => {
+    const user = await server.signIn();
+    const params = { id: randomUUID() };
+    const leaveAt = { date: '2027-02-06', time: '10:30' };
+    const stayMinutes = { km1: 90, removed: 30 };
+    await user.call(api.saveDraft, {
+      params,
+      body: { ...SHORT, stopIds: ['km1', 'km3'], leaveAt, stayMinutes },
+    });
+    for (let tour = 0; tour < 3; tour++) await start(user);
+    await expect(start(user, { stopIds: ['km1', 'km3'] }, params.id)).rejects.toThrow();
+
+    const kept = await read(user, params.id);
+    expect([kept.leaveAt, kept.stayMinutes]).toEqual([leaveAt, { km1: 90 }]);
+    expect(await save(user, params.id, ['km1'])).toMatchObject({ leaveAt: null });
+  });
+
   test('a started tour is no longer one, so deleting cannot win a start back', async () => {
     const user = await server.signIn();
     const { id } = (await start(user)).tour;

@@ -4,13 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stepper } from '@/components/ui/Stepper';
-import { DEFAULT_STAY_MINUTES } from '@/core/tours/dayPlan';
+import { DEFAULT_STAY_MINUTES, STAY_MINUTES } from '@/core/tours/dayPlan';
 import type { BuilderStop } from '@/hooks/useBuilder';
 import { useRemoveStop } from '@/hooks/useRemoveStop';
 import { formatDuration } from '@/i18n/formats';
 import { changeDraft, moveStop, useDraft } from '@/stores/draft';
-
-const STAY_MINUTES = { min: 15, max: 240, step: 15 };
 
 export function StopSheet({
   stop: { id, name },

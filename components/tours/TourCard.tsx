@@ -14,7 +14,7 @@ import { useCatalogue } from '@/hooks/useCatalogue';
 import { useDistanceFormat } from '@/hooks/useDistanceFormat';
 import { dotted, formatMoment } from '@/i18n/formats';
 import { showFailure, showToast } from '@/services/toast';
-import { newDraft } from '@/stores/draft';
+import { newDraft, savedPart } from '@/stores/draft';
 import { discardDraft } from '@/stores/draftSync';
 
 const STATUS_TONES = {
@@ -44,7 +44,7 @@ export function TourCard({ tour }: { tour: Tour }) {
   ];
 
   function edit() {
-    newDraft({ id, mode, loop, stopIds });
+    newDraft({ id, ...savedPart(tour) });
     router.push('/tour/builder');
   }
 

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { endpoint } from '@/core/api/endpoint';
 import {
   byUuid,
+  calendarDate,
   catalogueId,
   done,
   instant,
@@ -10,8 +11,10 @@ import {
   listOf,
   longitude,
   pageQuery,
+  wholeNumber,
 } from '@/core/api/fields';
 import { CLIP_KINDS, CLIP_TOPICS } from '@/core/catalogue/terms';
+import { STAY_MINUTES } from '@/core/tours/dayPlan';
 import {
   BIKE_LOOP_LIMIT_M,
   MAX_STOPS,
@@ -33,6 +36,16 @@ const routeChoice = z.object({
   stopIds: stopIds.min(MIN_STOPS, `A tour needs at least ${MIN_STOPS} stops`),
   /** Adds an approach leg from here to the first stop. It is never stored. */
   origin: position.optional(),
+});
+
+const timetable = z.object({
+  /** The day's start on the clocks of the first stop. Null means now, or the next morning. */
+  leaveAt: z
+    .object({ date: calendarDate, time: z.iso.time({ precision: -1 }) })
+    .nullable()
+    .default(null),
+  /** Minutes at each stop, where they differ from the default. */
+  stayMinutes: z.record(catalogueId, wholeNumber(STAY_MINUTES.min, STAY_MINUTES.max)).default({}),
 });
 
 const turn = z.object({
@@ -96,7 +109,7 @@ const plan = z.object({
 
 const clipPlay = z.object({ clipId: catalogueId, playedAt: instant });
 
-const tour = z.object({
+const tour = timetable.extend({
   id: z.uuid(),
   mode,
   loop: z.boolean(),
@@ -117,6 +130,7 @@ const allowance = z.object({
 });
 
 export type RouteChoice = z.infer<typeof routeChoice>;
+export type Timetable = z.infer<typeof timetable>;
 export type Turn = z.infer<typeof turn>;
 export type TourLeg = z.infer<typeof leg>;
 export type NarrationClip = z.infer<typeof narrationClip>;
@@ -188,7 +202,7 @@ export const saveDraft = endpoint({
   summary: 'Create or replace a draft',
   access: 'user',
   params: byUuid,
-  body: z.object({ mode, loop: z.boolean(), stopIds }),
+  body: timetable.extend({ mode, loop: z.boolean(), stopIds }),
   answer: tour,
 });
 

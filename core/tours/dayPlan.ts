@@ -3,6 +3,7 @@ import { openingAt, type Opening, type Schedule } from '@/core/catalogue/hours';
 import { isoAfter, MINUTE_MS, SECOND_MS, type Moment } from '@/core/time/zones';
 
 export const DEFAULT_STAY_MINUTES = 45;
+export const STAY_MINUTES = { min: 15, max: 240, step: 15 };
 
 export type DayStop = { id: string; schedule: Schedule | null; timeZone: string };
 

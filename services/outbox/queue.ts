@@ -1,8 +1,6 @@
-import { isRefusal } from '@/core/refusal';
+import { isLastingRefusal } from '@/core/refusal';
 import { takeTurns } from '@/services/turns';
 
-/** Signed out, timed out or too fast: no rule has spoken, so the write is kept and tried again. */
-const PASSING_STATUSES = [401, 408, 429];
 const POSITION_DIGITS = 12;
 
 export type WriteKind<Payload = unknown, Result = unknown> = {
@@ -78,9 +76,7 @@ export async function openQueue({ storage, accountId, kindNamed, onChange }: Que
       await discard(write.key);
       return { status: 'sent', result };
     } catch (error) {
-      if (!isOpen || !isRefusal(error) || PASSING_STATUSES.includes(error.status)) {
-        return { status: 'waiting' };
-      }
+      if (!isOpen || !isLastingRefusal(error)) return { status: 'waiting' };
       const refusal = { code: error.code, message: error.message };
       return { status: 'refused', key: write.key, ...refusal };
     }

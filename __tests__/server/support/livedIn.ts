@@ -34,7 +34,16 @@ export async function liveIn(market: Market) {
   ];
   const photoKey = await upload(traveller);
 
-  await traveller.call(saveDraft, { params: draft, body: { mode: 'drive', loop: true, stopIds } });
+  await traveller.call(saveDraft, {
+    params: draft,
+    body: {
+      mode: 'drive',
+      loop: true,
+      stopIds,
+      leaveAt: { date: '2027-02-06', time: '10:30' },
+      stayMinutes: { [other.id]: 90 },
+    },
+  });
   await traveller.call(saveWineryForLater, { params: { id: other.id }, body: { saved: true } });
   await traveller.call(requestTasting, {
     body: {

@@ -431,6 +431,8 @@ CREATE TABLE "tours" (
 	"loop" boolean NOT NULL,
 	"status" text NOT NULL,
 	"stop_ids" text[] NOT NULL,
+	"leave_at" jsonb,
+	"stay_minutes" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"roads" text,
 	"started_at" timestamp (3) with time zone,
 	"ended_at" timestamp (3) with time zone,

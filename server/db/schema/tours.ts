@@ -11,7 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import type { TourPlan, Turn } from '@/core/api/tours';
+import type { Timetable, TourPlan, Turn } from '@/core/api/tours';
 import { TOUR_MODES, TOUR_STATUSES } from '@/core/tours/rules';
 import { instant } from '@/server/db/columns';
 import { ownerId } from '@/server/db/schema/accounts';
@@ -25,6 +25,8 @@ export const tours = pgTable(
     loop: boolean().notNull(),
     status: text({ enum: TOUR_STATUSES }).notNull(),
     stopIds: text().array().notNull(),
+    leaveAt: jsonb().$type<Timetable['leaveAt']>(),
+    stayMinutes: jsonb().$type<Timetable['stayMinutes']>().notNull().default({}),
     /** The kind of roads that the legs were routed on at the start. */
     roads: text().$type<TourPlan['roads']>(),
     startedAt: instant(),

@@ -1,7 +1,7 @@
 import { and, count, eq } from 'drizzle-orm';
 
 import type { User } from '@/core/api/accounts';
-import type { RouteChoice } from '@/core/api/tours';
+import type { RouteChoice, Timetable } from '@/core/api/tours';
 import { isRefusal, Refusal } from '@/core/refusal';
 import { MAX_DRAFTS, MIN_STOPS } from '@/core/tours/rules';
 import type { Context } from '@/server/context';
@@ -10,12 +10,15 @@ import { tours, type TourRow } from '@/server/db/schema/tours';
 import { planRoute } from '@/server/features/tours/planning';
 import { changeTours, findTour, writeTour } from '@/server/features/tours/records';
 
-/** A draft that cannot be routed is kept all the same, with totals of zero. */
+/**
+ * A draft that cannot be routed is kept all the same, with totals of zero. Without a timetable,
+ * the stored one stays.
+ */
 export async function keepDraft(
   ctx: Context,
   user: User,
   id: string,
-  { mode, loop, stopIds }: RouteChoice,
+  { mode, loop, stopIds, leaveAt, stayMinutes }: RouteChoice & Partial<Timetable>,
 ) {
   const choice = { mode, loop, stopIds };
   const plan =
@@ -30,6 +33,12 @@ export async function keepDraft(
     else await checkRoomForDraft(tx, user);
     return writeTour(tx, user, id, {
       ...choice,
+      leaveAt,
+      stayMinutes:
+        stayMinutes &&
+        Object.fromEntries(
+          Object.entries(stayMinutes).filter(([stopId]) => stopIds.includes(stopId)),
+        ),
       status: 'draft',
       updatedAt: ctx.now(),
       totalDistanceM: plan?.totalDistanceM ?? 0,
