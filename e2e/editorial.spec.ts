@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { toneWav } from '@/__tests__/server/support/editorFiles';
 import { listRegionWineries, reportProblem } from '@/core/api/catalogue';
-import { setRecordStatus, wineryCalls } from '@/core/api/editorialStaff';
+import { setRecordStatus, uploadAudio, wineryCalls } from '@/core/api/editorialStaff';
 import { planTour } from '@/core/api/tours';
 import { metresBetween } from '@/core/geo/distance';
 import { decodePath } from '@/core/geo/path';
@@ -77,6 +77,14 @@ test('an editor imports a list, adds a clip and publishes, and a traveller hears
   await page.getByLabel('Title').fill(STORY);
   await giveFile(page, 'broken.mp3', 'not a recording');
   await expect(page.getByText('broken.mp3 is not audio')).toBeVisible();
+  await page.route(
+    `**${uploadAudio.path}`,
+    async (upload) => {
+      await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
+      await upload.continue();
+    },
+    { times: 1 },
+  );
   await giveFile(page, 'gum.wav', toneWav(STORY_SECONDS));
   await expect(page.getByLabel('Listen')).toHaveJSProperty('duration', STORY_SECONDS);
   await choose(page, 'Region', 'Geelong');

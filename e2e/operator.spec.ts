@@ -122,7 +122,9 @@ test("a new operator's tour goes on sale only once an administrator has vetted t
   await page.getByLabel('Blackout dates').fill('2099-12-25');
   await page.getByRole('button', { name: 'Add date' }).click();
   await expect(page.getByRole('button', { name: 'Remove Fri 25 Dec' })).toBeVisible();
+  await page.getByLabel('Blackout dates').fill('2099-12-26');
   await page.getByRole('button', { name: 'Add a time' }).click();
+  await expect(page.getByRole('button', { name: 'Remove Sat 26 Dec' })).toBeVisible();
   await page.getByRole('group', { name: '10:00' }).getByText('Mon').click();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('NZ$119.95 a person · 240 min · 10 seats · 6 a week')).toBeVisible();

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Alert, Box, Button, Drawer, Group, Stack, Text } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
 import { notifications } from '@mantine/notifications';
+import { useIsMutating } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -36,6 +37,8 @@ export function EditDrawer<Values extends FieldValues>(props: EditDrawerProps<Va
     }),
   });
   const { isDirty, isSubmitting, errors } = form.formState;
+  // Saving now would keep the audio that is being replaced.
+  const isUploading = useIsMutating() > 0;
   const close = () => (isDirty ? setAsking(true) : onClose());
   useWindowEvent('beforeunload', (event) => isDirty && event.preventDefault());
 
@@ -98,7 +101,7 @@ export function EditDrawer<Values extends FieldValues>(props: EditDrawerProps<Va
               <Button variant="subtle" ml="auto" onClick={close}>
                 {t('shell.cancel')}
               </Button>
-              <Button type="submit" miw={110} loading={isSubmitting}>
+              <Button type="submit" miw={110} loading={isSubmitting || isUploading}>
                 {t('shell.save')}
               </Button>
             </Group>

@@ -109,6 +109,8 @@ export function BlackoutField() {
           value={typed}
           error={fieldState.error?.message}
           onChange={({ target }) => setTyped(target.value)}
+          // Saving with a date still in the box would leave that day on sale.
+          onBlur={() => typed && add()}
         />
         <Button variant="light" disabled={!typed} onClick={add}>
           {t('operator.listings.addDate')}
