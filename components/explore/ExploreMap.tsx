@@ -21,6 +21,7 @@ import { atLeast, boxAround, boxNear, WORLD_BOX, type Box } from '@/core/maps/bo
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useBottomClearance } from '@/hooks/useClearance';
 import { useFeaturedRegion } from '@/hooks/useFeaturedRegion';
+import { underWay, useActiveTour } from '@/stores/activeTour/store';
 import { changeView, useCatalogueView } from '@/stores/catalogueView';
 import { useDraft } from '@/stores/draft';
 
@@ -40,6 +41,7 @@ export function ExploreMap({ wineries, position, onAskPosition }: ExploreMapProp
   const clearance = useBottomClearance();
   const { text, regionId, selectedId, layout } = useCatalogueView();
   const hasDraft = useDraft(({ stopIds }) => stopIds.length > 0);
+  const isTouring = useActiveTour((store) => underWay(store) !== null);
   const [firstStopId] = useState(() => useDraft.getState().stopIds[0]);
   const [dismissedId, setDismissedId] = useState<string>();
   const [dockHeight, setDockHeight] = useState(0);
@@ -67,7 +69,7 @@ export function ExploreMap({ wineries, position, onAskPosition }: ExploreMapProp
 
   const selected = catalogue.wineryById.get(selectedId ?? '');
   const selectedRegion = selected && catalogue.regionById.get(selected.regionId);
-  const isPrompting = region && region.id !== dismissedId && !text && !hasDraft;
+  const isPrompting = region && region.id !== dismissedId && !text && !hasDraft && !isTouring;
 
   function card() {
     if (selectedRegion) {
