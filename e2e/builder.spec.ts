@@ -51,6 +51,27 @@ test('builds, reorders, optimises and keeps a draft', async ({ newTraveller }) =
   await expectOrder(page, ['Framingham', 'Allan Scott', 'Cloudy Bay']);
 });
 
+test('a draft begun on a winery’s page keeps its stays while another is open', async ({
+  newTraveller,
+}) => {
+  const { page, call } = await newTraveller();
+  await page.goto('/app/winery/nz-marlborough-framingham-wines');
+  await page.getByRole('button', { name: 'Add to tour' }).click();
+  await page.getByRole('button', { name: 'See the tour' }).click();
+  await stopButtons(page).first().click();
+  await page.getByRole('button', { name: /^Increase/ }).click();
+  await expect
+    .poll(async () => (await call(listTours)).items.map(({ stayMinutes }) => stayMinutes))
+    .toEqual([{ 'nz-marlborough-framingham-wines': 60 }]);
+
+  await page.goto('/app/tours');
+  await page.getByRole('button', { name: 'New tour' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /^Framingham Wines/ }).click();
+  await stopButtons(page).first().click();
+  await expect(page.getByRole('dialog').getByText(/^1\sh/)).toBeVisible();
+});
+
 test('Acceptance check 9: a bike loop over 60 km cannot be started and shows the limit', async ({
   newTraveller,
 }) => {

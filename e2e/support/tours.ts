@@ -9,8 +9,14 @@ import { expect } from './fixtures';
 export async function openDraft(page: Page, choice: RouteChoice): Promise<string> {
   const id = crypto.randomUUID();
   await page.goto('/health');
-  const draft = JSON.stringify({ version: 1, state: { id, stayMinutes: {}, ...choice } });
-  await page.evaluate((stored) => localStorage.setItem('draft', stored), draft);
+  const draft = { ...choice, leaveAt: null, stayMinutes: {} };
+  await page.evaluate(
+    (stores) => {
+      for (const [key, state] of Object.entries(stores))
+        localStorage.setItem(key, JSON.stringify({ version: 1, state }));
+    },
+    { draft: { id, ...draft }, unsavedDrafts: { [id]: draft } },
+  );
   await page.goto('/app/tour/builder');
   return id;
 }
