@@ -32,11 +32,6 @@ export function newDraft(fields: Partial<Draft> = {}): void {
   useDraft.setState({ ...blankDraft(), ...fields }, true);
 }
 
-/** What the server keeps of a draft. The traveller's position stays on the phone. */
-export function savedPart({ mode, loop, stopIds, leaveAt, stayMinutes }: RouteChoice & Timetable) {
-  return { mode, loop, stopIds, leaveAt, stayMinutes };
-}
-
 export function changeDraft(changes: Partial<Omit<Draft, 'id'>>): void {
   useDraft.setState(changes);
 }

@@ -2,14 +2,14 @@ import debounce from 'lodash.debounce';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { deleteDraft, saveDraft } from '@/core/api/tours';
+import { deleteDraft, saveDraft, type Tour } from '@/core/api/tours';
 import { isLastingRefusal } from '@/core/refusal';
 import { describeFailure } from '@/i18n/formats';
 import { call } from '@/services/api';
 import { refreshReads } from '@/services/queries';
 import { showToast } from '@/services/toast';
 import { onBackOnline } from '@/stores/connection';
-import { savedPart, useDraft } from '@/stores/draft';
+import { newDraft, useDraft, type Draft } from '@/stores/draft';
 import { storedAs } from '@/stores/persisted';
 import { onAccountLeft } from '@/stores/session';
 
@@ -40,6 +40,11 @@ export function keepDraftsSaved(): () => void {
   return () => stops.forEach((stop) => stop());
 }
 
+/** Makes a listed draft the one being built. The list knows nothing of changes made offline. */
+export function reopenDraft(tour: Tour): void {
+  newDraft({ id: tour.id, ...(useUnsavedDrafts.getState()[tour.id] ?? savedPart(tour)) });
+}
+
 export async function discardDraft(id: string): Promise<void> {
   forget(id);
   await saving;
@@ -64,6 +69,11 @@ async function saveAll(): Promise<void> {
     if (useUnsavedDrafts.getState()[id] === body) forget(id);
   }
   void refreshReads();
+}
+
+/** What the server keeps of a draft. The traveller's position stays on the phone. */
+function savedPart({ mode, loop, stopIds, leaveAt, stayMinutes }: Draft) {
+  return { mode, loop, stopIds, leaveAt, stayMinutes };
 }
 
 function forget(id: string): void {

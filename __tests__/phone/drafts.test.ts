@@ -4,13 +4,12 @@ import { waitFor } from '@testing-library/react-native';
 import { saveDraft, type Tour } from '@/core/api/tours';
 import { Refusal } from '@/core/refusal';
 import { changeDraft, newDraft, useDraft } from '@/stores/draft';
-import { keepDraftsSaved, useUnsavedDrafts } from '@/stores/draftSync';
+import { keepDraftsSaved, reopenDraft, useUnsavedDrafts } from '@/stores/draftSync';
 
 import { fakeServer } from './support/fakeServer';
 import { signInAs } from './support/traveller';
 
 const leaveAt = { date: '2027-02-06', time: '10:30' };
-const PATIENT = { timeout: 20_000 };
 
 let stop = () => {};
 
@@ -23,12 +22,13 @@ async function killAndReopen() {
   await useUnsavedDrafts.persist.rehydrate();
 }
 
-const allSaved = () => waitFor(() => expect(useUnsavedDrafts.getState()).toEqual({}), PATIENT);
+const allSaved = () => waitFor(() => expect(useUnsavedDrafts.getState()).toEqual({}));
 
 beforeEach(async () => {
   fakeServer.reset();
   fakeServer.on(saveDraft, () => ({}) as Tour);
   await signInAs();
+  useUnsavedDrafts.setState({}, true);
   stop = keepDraftsSaved();
 });
 
@@ -52,10 +52,22 @@ test('a draft replaced with no signal is saved after a kill, with its day and wi
   ]);
 });
 
+test('a draft reopened from an older list has the changes made since', async () => {
+  newDraft({ stopIds: ['a', 'b'] });
+  await allSaved();
+  const listed = useDraft.getState() as Tour;
+  fakeServer.isReachable = false;
+  changeDraft({ stopIds: ['a', 'b', 'c'] });
+  newDraft();
+
+  reopenDraft(listed);
+  expect(useDraft.getState()).toMatchObject({ id: listed.id, stopIds: ['a', 'b', 'c'] });
+});
+
 test('a draft that the server was too busy for is kept for another try', async () => {
   fakeServer.on(saveDraft, () => Promise.reject(new Refusal(429, 'tooManyRequests', 'Wait')));
   newDraft({ stopIds: ['a', 'b'] });
-  await waitFor(() => expect(fakeServer.requests).toHaveLength(1), PATIENT);
+  await waitFor(() => expect(fakeServer.requests).toHaveLength(1));
 
   fakeServer.on(saveDraft, () => ({}) as Tour);
   await killAndReopen();

@@ -14,8 +14,7 @@ import { useCatalogue } from '@/hooks/useCatalogue';
 import { useDistanceFormat } from '@/hooks/useDistanceFormat';
 import { dotted, formatMoment } from '@/i18n/formats';
 import { showFailure, showToast } from '@/services/toast';
-import { newDraft, savedPart } from '@/stores/draft';
-import { discardDraft } from '@/stores/draftSync';
+import { discardDraft, reopenDraft } from '@/stores/draftSync';
 
 const STATUS_TONES = {
   draft: 'neutral',
@@ -44,7 +43,7 @@ export function TourCard({ tour }: { tour: Tour }) {
   ];
 
   function edit() {
-    newDraft({ id, ...savedPart(tour) });
+    reopenDraft(tour);
     router.push('/tour/builder');
   }
 
