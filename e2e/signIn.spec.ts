@@ -1,4 +1,4 @@
-import { endSession } from '@/core/api/accounts';
+import { endSession, requestCode } from '@/core/api/accounts';
 
 import { expect, test } from './support/fixtures';
 
@@ -45,4 +45,22 @@ test('an administrator signs in to the console and gives a role', async ({ openB
   await page.getByRole('dialog').getByRole('button', { name: 'Remove role' }).click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(row).toHaveCount(0);
+});
+
+test('the console still takes the code that came when sending another is refused', async ({
+  openBrowser,
+}) => {
+  const page = await openBrowser({ viewport: { width: 1280, height: 860 } }, {});
+  await page.goto('/console/');
+  await page.getByLabel('Email or phone number').fill('agent@demo.example');
+  await page.getByRole('button', { name: 'Send code' }).click();
+  const [code = ''] = /\d{6}/.exec(await page.getByText(/\d{6}/).innerText()) ?? [];
+  await page.route(`**${requestCode.path}`, (request) =>
+    request.fulfill({ status: 429, json: { code: 'tooManyCodes', message: 'Too many codes' } }),
+  );
+  await page.getByRole('button', { name: 'Send a new code' }).click();
+  await expect(page.getByText('Too many codes')).toBeVisible();
+  await page.getByLabel('Sign-in code').fill(code);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
 });
