@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { message, messageText, newMessage, tastingRequest } from '@/core/api/concierge';
 import { endpoint } from '@/core/api/endpoint';
-import { byUuid, done, listOf, pageQuery } from '@/core/api/fields';
+import { byUuid, clockTime, done, listOf, pageQuery } from '@/core/api/fields';
 
 export const CONCIERGE_ROLES = ['agent', 'administrator'] as const;
 
@@ -68,7 +68,7 @@ export const confirmRequest = endpoint({
   summary: 'Confirm an open request for a time at the winery',
   access: CONCIERGE_ROLES,
   params: byUuid,
-  body: z.object({ confirmedTime: z.iso.time({ precision: -1, error: 'Enter a time as HH:mm' }) }),
+  body: z.object({ confirmedTime: clockTime }),
   answer: done,
 });
 

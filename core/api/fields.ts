@@ -8,6 +8,7 @@ export const instant = z.iso.datetime({ offset: true });
 export const calendarDate = z.iso
   .date()
   .refine((date) => date >= '1900' && date < '3000', 'Use a year from 1900 to 2999');
+export const clockTime = z.iso.time({ precision: -1, error: 'Enter a time as HH:mm' });
 export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 /** In an answer, where it needs no bounds. */

@@ -6,6 +6,7 @@ import {
   calendarDate,
   catalogueId,
   chosenRegion,
+  clockTime,
   done,
   instant,
   listOf,
@@ -53,7 +54,7 @@ export const listingForm = z.object({
   included: z.array(requiredText(80, 'Leave out empty lines')).max(12, 'List at most 12 things'),
   cutoffHours: wholeNumber(limits.MIN_CUTOFF_HOURS, limits.MAX_CUTOFF_HOURS),
   weekly: z
-    .array(z.object({ weekday: wholeNumber(0, 6), time: z.iso.time({ precision: -1 }) }))
+    .array(z.object({ weekday: wholeNumber(0, 6), time: clockTime }))
     .max(28, 'Use at most 28 departures a week'),
   blackoutDates: z.array(calendarDate).max(366),
   published: z.boolean(),

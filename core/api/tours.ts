@@ -5,6 +5,7 @@ import {
   byUuid,
   calendarDate,
   catalogueId,
+  clockTime,
   done,
   instant,
   latitude,
@@ -40,10 +41,7 @@ const routeChoice = z.object({
 
 const timetable = z.object({
   /** The day's start on the clocks of the first stop. Null means now, or the next morning. */
-  leaveAt: z
-    .object({ date: calendarDate, time: z.iso.time({ precision: -1 }) })
-    .nullable()
-    .default(null),
+  leaveAt: z.object({ date: calendarDate, time: clockTime }).nullable().default(null),
   /** Minutes at each stop, where they differ from the default. */
   stayMinutes: z.record(catalogueId, wholeNumber(STAY_MINUTES.min, STAY_MINUTES.max)).default({}),
 });
