@@ -63,7 +63,7 @@ async function saveAll(): Promise<void> {
         : call(deleteDraft, { params }));
     } catch (error) {
       if (!isLastingRefusal(error)) return;
-      // Any other means that the draft has since become a tour, or is gone.
+      // Other refusals mean that the draft has since become a tour, or is gone.
       if (error.code === 'tooManyDrafts') showToast(describeFailure(error));
     }
     if (useUnsavedDrafts.getState()[id] === body) forget(id);

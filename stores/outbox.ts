@@ -140,9 +140,8 @@ export function runOutbox(): () => void {
 function ownQueue(): Promise<Queue> {
   const accountId = useSession.getState().user?.id;
   if (!accountId) return Promise.reject(new Error('The outbox needs a signed-in user'));
-  if (current?.accountId === accountId) return current.queue;
+  if (current) return current.queue;
 
-  closeQueue();
   const queue = openQueue({
     storage: AsyncStorage,
     accountId,
